@@ -1,0 +1,53 @@
+import { renderAsync } from '@resvg/resvg-js';
+import { createHash } from 'node:crypto';
+import { existsSync } from 'node:fs';
+import { mkdir, readFile, writeFile } from 'node:fs/promises';
+import sharp from 'sharp';
+import { LETTERING, PAPER, PICTURE_GROUND, viewOf } from '../../src/modules/drawing';
+import type { Svg } from '../../src/modules/drawing';
+import { fromRoot } from '../paths';
+import { JAPANESE_FONTS } from './fonts';
+
+const CACHE = fromRoot('node_modules/.cache/tsuden');
+
+/** Android halves an image whose longer side is past this. */
+export const LONGEST_SIDE = 2048;
+
+const LINE_ART = { scale: 3, colours: 16 };
+const ILLUSTRATION = { scale: 2, colours: 256 };
+
+/** resvg finds a face by its weight, where the app finds it by name. */
+const forResvg = (svg: Svg) =>
+  svg.replaceAll(`font-family="${LETTERING.bold}"`, 'font-weight="700"');
+
+async function draw(svg: Svg, width: number, colours: number): Promise<Buffer> {
+  const image = await renderAsync(forResvg(svg), {
+    background: PAPER,
+    fitTo: { mode: 'width', value: width },
+    font: {
+      loadSystemFonts: false,
+      fontFiles: Object.values(JAPANESE_FONTS),
+      defaultFontFamily: 'BIZ UDPGothic',
+    },
+  });
+  return sharp(image.pixels, { raw: { width: image.width, height: image.height, channels: 4 } })
+    .removeAlpha()
+    .png({ palette: true, colours, dither: 0, effort: 4, compressionLevel: 9 })
+    .toBuffer();
+}
+
+/** An opaque PNG, `width` pixels wide if that is given. Drawn once, then read from a cache. */
+export async function toPng(svg: Svg, width?: number): Promise<Buffer> {
+  const view = viewOf(svg);
+  const { scale, colours } = svg.includes(PICTURE_GROUND) ? ILLUSTRATION : LINE_ART;
+  const widest = LONGEST_SIDE * Math.min(1, view.width / view.height);
+  const pixels = Math.floor(Math.min(width ?? view.width * scale, widest));
+  const name = createHash('sha1').update(`${pixels} ${colours} ${svg}`).digest('hex');
+  const cached = `${CACHE}/${name}.png`;
+  if (existsSync(cached)) return readFile(cached);
+
+  const png = await draw(svg, pixels, colours);
+  await mkdir(CACHE, { recursive: true });
+  await writeFile(cached, png);
+  return png;
+}

@@ -1,0 +1,4 @@
+export * from './identity';
+export * from './question';
+export * from './types';
+export * from './validate';

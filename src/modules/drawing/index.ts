@@ -1,0 +1,3 @@
+export * from './label';
+export * from './picture';
+export * from './svg';

@@ -1,0 +1,3 @@
+export * from './markup';
+export * from './numbers';
+export * from './polarity';
