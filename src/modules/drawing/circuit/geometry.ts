@@ -1,0 +1,13 @@
+import type { Point } from '../svg';
+
+export const distance = (from: Point, to: Point) => Math.hypot(to[0] - from[0], to[1] - from[1]);
+
+/** The point that lies `share` of the way from one point to the other. */
+export const along = (from: Point, to: Point, share = 0.5): Point => [
+  from[0] + (to[0] - from[0]) * share,
+  from[1] + (to[1] - from[1]) * share,
+];
+
+/** Clockwise from the x axis, in degrees. */
+export const bearing = (from: Point, to: Point) =>
+  (Math.atan2(to[1] - from[1], to[0] - from[0]) * 180) / Math.PI;
