@@ -1,1 +1,5 @@
-export {};
+export * from './ampacity';
+export * from './branchCircuit';
+export * from './feeder';
+export * from './lines';
+export * from './tap';
