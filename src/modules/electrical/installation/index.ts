@@ -1,1 +1,10 @@
-export {};
+export * from './dwelling';
+export * from './earthing';
+export * from './hazards';
+export * from './joints';
+export * from './methods';
+export * from './omissions';
+export * from './outdoors';
+export * from './places';
+export * from './smallCircuits';
+export * from './supports';
