@@ -1,2 +1,10 @@
+export * from './answer';
+export { isPilot, isSwitch, membersOf } from './chains';
+export type { Member } from './chains';
+export * from './lists';
+export { placeOf, terminalId } from './nets';
+export * from './schema';
 export * from './sleeves';
+export * from './solve';
+export * from './tree';
 export * from './types';

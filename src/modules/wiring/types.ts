@@ -67,3 +67,61 @@ export interface Circuit {
   /** Where places lie on their plan, so that a figure can keep left and right. */
   positions?: Record<string, { x: number; y: number }>;
 }
+
+/** In the order in which a 複線図 is drawn. A `phase` is a supply wire of a 200 V circuit. */
+export const ROLES = ['neutral', 'live', 'phase', 'return', 'traveller', 'earth'] as const;
+export type Role = (typeof ROLES)[number];
+
+/** Stands for the supply where a terminal names its device. */
+export const SUPPLY = -1;
+
+export interface Terminal {
+  /** An index into the circuit's devices, or SUPPLY. */
+  device: number;
+  /** N, L and E; R, S and T; 0 to 4 on a 3-way or 4-way; a and b where the two are alike. */
+  pole: string;
+}
+
+/** Terminals that are wired together. It takes one conductor in each of its runs. */
+export interface Net {
+  id: string;
+  role: Role;
+  /** The group of a return or traveller; the letter of a phase. */
+  letter?: string;
+  terminals: Terminal[];
+  runs: Run[];
+}
+
+/** One way to wire a circuit. */
+export interface Wiring {
+  circuit: Circuit;
+  nets: Net[];
+}
+
+/** The conductors of one net that meet in a box: one from each of `runs`. */
+export interface Joint {
+  net: Net;
+  runs: Run[];
+}
+
+export const RUN_ASKS = ['conductors', 'cables'] as const;
+export const BOX_ASKS = ['sleeves', 'marks', 'connectors'] as const;
+export type RunAsk = (typeof RUN_ASKS)[number];
+export type BoxAsk = (typeof BOX_ASKS)[number];
+export type Ask = RunAsk | BoxAsk;
+
+export interface RunProblem {
+  circuit: Circuit;
+  ask: RunAsk;
+  /** The run's two ends, in either order. */
+  run: [string, string];
+}
+
+export interface BoxProblem {
+  circuit: Circuit;
+  ask: BoxAsk;
+  box: string;
+}
+
+/** What a 複線図 question asks. It travels with the question as `wiring`. */
+export type Problem = RunProblem | BoxProblem;
