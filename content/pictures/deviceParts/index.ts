@@ -1,0 +1,5 @@
+export * from './finishes';
+export * from './fittings';
+export * from './flush';
+export * from './markings';
+export * from './views';
