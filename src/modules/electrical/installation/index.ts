@@ -5,6 +5,7 @@ export * from './joints';
 export * from './methods';
 export * from './omissions';
 export * from './outdoors';
+export * from './pilotLamp';
 export * from './places';
 export * from './smallCircuits';
 export * from './supports';
