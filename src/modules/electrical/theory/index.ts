@@ -1,1 +1,6 @@
-export {};
+export { AC_ELEMENTS, acCircuit, sineWave } from './ac';
+export type { AcConnection, AcElement, AcQuantity } from './ac';
+export * from './constants';
+export * from './dc';
+export * from './network';
+export * from './threePhase';
