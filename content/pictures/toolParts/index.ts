@@ -1,0 +1,5 @@
+export * from './finishes';
+export * from './outlines';
+export * from './relief';
+export * from './studio';
+export * from './turnings';
