@@ -1,3 +1,4 @@
+import type { Finish } from './finish';
 import { flats, screwHead, STEEL, thread } from './hardware';
 import { portrait } from './scene';
 import { lathe } from './shapes';
@@ -44,13 +45,18 @@ export const corrugation = (
       ];
     });
 
-/** Curves a pipe sideways; it keeps its place and heading at z = 0. */
-export const bent = (radius: number, ...solid: Solid[]) =>
-  warp(solid, ([x, y, z]) => [
-    radius - (radius - x) * Math.cos(z / radius),
-    y,
-    (radius - x) * Math.sin(z / radius),
-  ]);
+/** A picture of a pliable pipe that curves away from its mouth, which is at z = 0. */
+export const curvedPortrait = (radius: number, ...solid: Solid[]) =>
+  portrait(
+    { yaw: -14, pitch: 42 },
+    tipped(
+      warp(solid, ([x, y, z]) => [
+        radius - (radius - x) * Math.cos(z / radius),
+        y,
+        (radius - x) * Math.sin(z / radius),
+      ]),
+    ),
+  );
 
 /** Slants a pipe's ridges, which from one side then look like a spiral. */
 export const spiralled = (...solid: Solid[]) => warp(solid, ([x, y, z]) => [x, y, z + y * 0.14]);
@@ -70,4 +76,18 @@ export const SET_SCREW: Solid = [
     18,
   ),
   move([0, 0, 9], screwHead(3.2)),
+];
+
+/** The socket by which a box or body takes a threadless conduit. */
+export const threadlessHub = (length: number, finish: Finish): Solid => [
+  lathe(
+    [
+      [13, 0],
+      [13, length],
+      [10.6, length],
+      [10.6, -12],
+    ],
+    finish,
+  ),
+  onCrown(12.8, length - 9, SET_SCREW),
 ];

@@ -1,5 +1,6 @@
 import { element, group, join, path } from '../../../src/modules/drawing';
 import type { Svg } from '../../../src/modules/drawing';
+import type { Finish } from './finish';
 import type { Face, Print, Skin, Surface } from './solid';
 import { around, between, cross, dot, minus, ORIGIN, plus, times, unit } from './vector';
 import type { Vector } from './vector';
@@ -22,6 +23,9 @@ interface Blend {
 const CREASE = 0.78;
 /** A flat face is shaded as if it bulged this much, which gives it a sheen. */
 const BULGE: Vector = [0.09, -0.12, 0];
+
+/** A flat facet larger than this gets the sheen too. */
+const PANEL_AREA = 1500;
 
 const short = (value: number) => Math.round(value * 10) / 10;
 const exact = (value: number) => Math.round(value * 1000) / 1000;
@@ -63,25 +67,31 @@ export const quadsOf = ({ loops }: Skin) =>
 
 function skinFacets(skin: Skin, nextId: () => string): Facet[] {
   const bands = quadsOf(skin);
-  const normals = bands.map(quads =>
-    quads.map(quad => unit(cross(minus(quad[2], quad[0]), minus(quad[3], quad[1])))),
+  // Each is as long as its facet is large, so a narrow chamfer barely bends the band beside it.
+  const areas = bands.map(quads =>
+    quads.map(quad => cross(minus(quad[2], quad[0]), minus(quad[3], quad[1]))),
   );
   return bands.flatMap((quads, band) =>
     quads.flatMap((quad, at) => {
-      const normal = around(around(normals, band), at);
-      if (normal[2] <= 0) return [];
+      const area = around(around(areas, band), at);
+      if (area[2] <= 0) return [];
+      const normal = unit(area);
+      const dim = skin.dims?.[band] ?? 0;
       const colourTowards = (up: number, along: number) => {
-        const other = around(normals[band + up] ?? [normal], at + along);
-        const smooth = dot(normal, other) > CREASE;
-        return skin.finish(smooth ? unit(plus(normal, other)) : normal, skin.dims?.[band] ?? 0);
+        const other = around(areas[band + up] ?? [area], at + along);
+        const smooth = dot(normal, unit(other)) > CREASE;
+        const shared = up ? plus(area, other) : plus(normal, unit(other));
+        return skin.finish(smooth ? unit(shared) : normal, dim);
       };
       const [a, b, c, d] = quad;
       const round = [colourTowards(0, -1), colourTowards(0, 1)] as const;
       const upwards = [colourTowards(-1, 0), colourTowards(1, 0)] as const;
-      const blend =
+      const curved =
         apart(...round) >= apart(...upwards)
           ? across([a, d, b, c], round)
           : across([a, b, d, c], upwards);
+      const isPanel = area[2] > PANEL_AREA && apart(...curved.colours) < 0.01;
+      const blend = isPanel ? sheen(quad, skin.finish, dim) : curved;
       return { depth: (a[2] + b[2] + c[2] + d[2]) / 4, svg: paint(trace(quad), blend, nextId()) };
     }),
   );
@@ -91,15 +101,15 @@ function skinFacets(skin: Skin, nextId: () => string): Facet[] {
 export const normalOf = (loop: readonly Vector[]) =>
   unit(loop.reduce((sum, point, at) => plus(sum, cross(point, around(loop, at + 1))), ORIGIN));
 
-function faceSvg({ loops, finish, dim = 0 }: Face, id: string): Svg {
-  const edge = around(loops, 0);
+function sheen(edge: readonly Vector[], finish: Finish, dim: number): Blend {
   const normal = normalOf(edge);
   const sorted = [...edge].sort((a, b) => dot(a, BULGE) - dot(b, BULGE));
   const leaning = (way: number) => finish(unit(plus(normal, times(BULGE, way))), dim);
-  const colours = [leaning(-1), leaning(1)] as const;
-  const blend = { from: around(sorted, 0), to: around(sorted, -1), colours };
-  return paint(loops.map(trace).join(''), blend, id);
+  return { from: around(sorted, 0), to: around(sorted, -1), colours: [leaning(-1), leaning(1)] };
 }
+
+const faceSvg = ({ loops, finish, dim = 0 }: Face, id: string) =>
+  paint(loops.map(trace).join(''), sheen(around(loops, 0), finish, dim), id);
 
 function printSvg({ loops, artwork }: Print): Svg {
   const corners = around(loops, 0);

@@ -5,6 +5,7 @@ export * from './finish';
 export * from './hardware';
 export * from './inset';
 export * from './outline';
+export * from './resins';
 export * from './scene';
 export * from './shapes';
 export * from './solid';

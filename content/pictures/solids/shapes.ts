@@ -34,7 +34,7 @@ const grooveDims = (profile: Profile) =>
     const crest = Math.min(...[before, after].map(side => Math.max(...side.map(([r]) => r))));
     const depth = crest - (radius + around(profile, band)[0]) / 2;
     const width = Math.abs(around(after, -1)[1] - around(before, 0)[1]);
-    return depth > 0 ? Math.min(0.5, (2.4 * depth) / width) : 0;
+    return depth > 0 ? Math.min(0.45, (2.2 * depth) / width) : 0;
   });
 
 /**
