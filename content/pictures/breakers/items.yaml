@@ -51,8 +51,8 @@ items:
   - id: pic_elcb_3p
     name: 漏電遮断器（3極3素子）
     aliases: [ろうでんしゃだんき, 3P3E, 漏電ブレーカ, 過負荷保護付, ELCB]
-    use: 三相3線式の回路で，地絡電流と過電流を遮断するのに用いる。
-    look: 端子が上下に三つずつで，黄色と灰色のボタンがある灰色の器具。銘板は 3P3E，3φ3W，30mA
+    use: 電線 3 本の幹線などで，地絡と過電流のときだけ遮断するのに用いる。
+    look: 端子が上下に三つずつで，黄色と灰色のボタンがある灰色の器具。銘板は 3P3E，50A，30mA
     clue: テストボタンと 30mA の表示がある。端子は三つで，リード線はない。
     lookAlikes: [pic_mccb_3p, pic_motor_breaker, pic_elcb_3p_neutral_loss, pic_mccb_2p2e]
 

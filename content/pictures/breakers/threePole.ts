@@ -118,7 +118,7 @@ export const threePoleBreakers = {
     [heading('200V'), entry('適用容量', '3.7kW')],
     ratingsOnFace('AC200V', '3.7kW', '相当'),
   ),
-  pic_elcb_3p: threePole(50, '3P3E', [heading('3φ3W'), SENSITIVITY], LEAKAGE_BUTTONS),
+  pic_elcb_3p: threePole(50, '3P3E', [heading('200V'), SENSITIVITY], LEAKAGE_BUTTONS),
   pic_elcb_3p_neutral_loss: threePole(
     50,
     '3P2E',

@@ -86,7 +86,7 @@ items:
     use: 雨のかかる屋外の壁で，照明などを手で入り切りするのに用いる。
     look: パッキンを挟んだ箱。ON と OFF の押し板が透明な軟らかいカバーで覆われている
     clue: 押し板をカバーで覆い，ふたの合わせ目をパッキンでふさいである。
-    lookAlikes: [pic_photo_switch, pic_receptacle_weatherproof, pic_starter_push_button, pic_cord_switch]
+    lookAlikes: [pic_dimmer, pic_receptacle_weatherproof, pic_starter_push_button, pic_cord_switch]
 
   - id: pic_remote_switch
     name: リモコンスイッチ
