@@ -3,7 +3,9 @@ import { PAPER, rect } from '../../../src/modules/drawing';
 import {
   HAZARDS,
   INDOOR_REACH,
+  isAllowedForServiceRun,
   isAllowedInHazard,
+  isAllowedOnOutsideWall,
   WIRING_METHODS,
 } from '../../../src/modules/electrical';
 import type { WiringMethod } from '../../../src/modules/electrical';
@@ -16,6 +18,9 @@ const MARK_TINTS: Record<string, string> = {
   [REACH_MARKS.none]: TINTS.barred,
 };
 
+const mark = (allowed: boolean) => REACH_MARKS[allowed ? 'any' : 'none'];
+const shortName = (method: WiringMethod) => WIRING_METHODS[method].replace('工事', '');
+
 /** Methods that reach the same places share a row. */
 function reachRows(separator: string): string[][] {
   const methods = Object.keys(WIRING_METHODS) as WiringMethod[];
@@ -26,7 +31,7 @@ function reachRows(separator: string): string[][] {
   return [...new Set(methods.map(marksOf))].map(marks => [
     methods
       .filter(method => marksOf(method) === marks)
-      .map(method => WIRING_METHODS[method].replace('工事', ''))
+      .map(shortName)
       .join(separator),
     ...marks.split(','),
   ]);
@@ -43,9 +48,26 @@ const hazardRows = (separator: string) =>
   ).map(([hazard, example]) => [
     `${HAZARDS[hazard].name}${separator}（${example}）`,
     ...(['metalConduit', 'cable', 'resinConduit'] as const).map(method =>
-      isAllowedInHazard({ method, sturdy: true }, hazard) ? REACH_MARKS.any : REACH_MARKS.none,
+      mark(isAllowedInHazard({ method, sturdy: true }, hazard)),
     ),
   ]);
+
+const wallRow = (name: string, method: WiringMethod, metalSheathed = false) => [
+  name,
+  mark(isAllowedOnOutsideWall(method, 'exposed')),
+  ...[true, false].map(timber =>
+    mark(isAllowedForServiceRun(method, { timber, exposure: 'exposed', metalSheathed })),
+  ),
+];
+
+const WALL_METHODS: WiringMethod[] = [
+  'resinConduit',
+  'insulator',
+  'metalConduit',
+  'busDuct',
+  'flexibleConduit2',
+  'metalRaceway',
+];
 
 /** A name column and three columns of marks, for an explanation, which cannot hold a table. */
 function drawnTable(alt: string, { head, rows }: Table) {
@@ -69,6 +91,14 @@ export const tables = {
   indoor_methods: {
     head: ['工事', '展開した場所', '点検できる隠ぺい', '点検できない隠ぺい'],
     rows: reachRows('，'),
+  },
+  outside_wall_methods: {
+    head: ['工事', '屋側配線', '引込口まで（木造）', '引込口まで（木造以外）'],
+    rows: [
+      wallRow('VVR，CV', 'cable'),
+      wallRow('MIケーブル', 'cable', true),
+      ...WALL_METHODS.map(method => wallRow(shortName(method), method)),
+    ],
   },
   hazard_methods: { head: ['場所', '金属管', 'ケーブル', '合成樹脂管'], rows: hazardRows('') },
 };

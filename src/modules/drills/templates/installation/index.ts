@@ -7,6 +7,7 @@ import { earthingOmissionTemplates } from './earthingOmission';
 import { earthingWorkTemplates } from './earthingWork';
 import { hazardTemplates } from './hazards';
 import { leakageBreakerTemplates } from './leakageBreakerOmission';
+import { lineSymbolTemplates } from './lineSymbols';
 import { magneticBalanceTemplate } from './magneticBalance';
 import { outsideWallTemplates } from './outsideWalls';
 import { pilotLampTemplates } from './pilotLamp';
@@ -26,6 +27,7 @@ export const installationTemplates: Template[] = [
   ...earthingOmissionTemplates,
   ...leakageBreakerTemplates,
   ...pilotLampTemplates,
+  ...lineSymbolTemplates,
   dwellingApplianceTemplate,
   boardPolesTemplate,
   magneticBalanceTemplate,

@@ -2,9 +2,8 @@ import * as v from 'valibot';
 import { lineArt } from '../../../drawing';
 import { NO_SETUP, oddOneOut } from './judged';
 import { keysOf, rowOf } from './keys';
-import { loadOf, pipingParts } from './magneticBalanceFigure';
+import { loadOf, pipesOf, pipingParts } from './magneticBalanceFigure';
 
-/** In each way of piping, a bar parts one pipe's wires from the next's. */
 const SUPPLIES = {
   '1φ2W': {
     name: '単相2線式',
@@ -41,7 +40,7 @@ export const magneticBalanceTemplate = oddOneOut({
   candidates: () =>
     keysOf(SUPPLIES).flatMap(supply => SUPPLIES[supply].ways.map(way => ({ supply, way }))),
   judge({ supply, way }) {
-    const pipes = way.split('|').map(pipe => pipe.split(' '));
+    const pipes = pipesOf(way);
     const shares = (load: string) => pipes.map(pipe => countIn(pipe, load)).filter(Boolean);
     const split = pipes
       .flat()
@@ -52,7 +51,7 @@ export const magneticBalanceTemplate = oddOneOut({
     return {
       holds: !split,
       figure: {
-        image: lineArt(170, 160, pipingParts({ supply, pipes })),
+        image: lineArt(170, 160, pipingParts({ supply, way })),
         alt: `${name}。${contents.map((held, at) => `${at + 1}本目の管に${held}`).join('，')}`,
       },
       name: `${name}，${split ? '回路が管に分かれる' : '回路が管にまとまる'}`,

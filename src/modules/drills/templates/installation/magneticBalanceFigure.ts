@@ -2,10 +2,10 @@ import { rect } from '../../../drawing';
 import { caption, junction, loadBox, wire } from '../../../drawing/circuit';
 import type { Supply } from '../../../drawing/circuit';
 
-/** Each wire is its load's letter and the number of its supply line: `A1`. */
-export interface Piping {
+interface Piping {
   supply: Supply;
-  pipes: string[][];
+  /** A wire is its load's letter and its supply line's number; a bar parts the pipes: `A1|A2`. */
+  way: string;
 }
 
 const SIZE = 13;
@@ -14,6 +14,7 @@ const PITCH = 13;
 const PIPE_GAP = 12;
 const LOAD_HEIGHT = 52;
 
+export const pipesOf = (way: string) => way.split('|').map(pipe => pipe.split(' '));
 export const loadOf = (conductor: string) => conductor.charAt(0);
 const busX = (line: number) => 2 + 11 * line;
 
@@ -22,7 +23,8 @@ const spread = (centre: number, at: number, count: number, pitch: number) =>
   centre + (at - (count - 1) / 2) * pitch;
 
 /** Supply lines on the left, tapped through steel pipes to the loads. It is 170 by 160. */
-export function pipingParts({ supply, pipes }: Piping) {
+export function pipingParts({ supply, way }: Piping) {
+  const pipes = pipesOf(way);
   const conductors = pipes.flat();
   const loads = [...new Set(conductors.map(loadOf))];
   const loadLevel = (load: string) =>

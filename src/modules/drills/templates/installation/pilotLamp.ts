@@ -4,7 +4,7 @@ import type { PilotHookup } from '../../../electrical';
 import type { Random } from '../../../random';
 import { defineTemplate } from '../../template';
 import { keysOf, rowOf } from './keys';
-import { PILOT_LAYOUTS, pilotChoice, pilotStates, pilotStem } from './pilotLampFigures';
+import { hookupName, PILOT_LAYOUTS, pilotFigure, pilotStates } from './pilotLampFigures';
 import type { PilotCircuit } from './pilotLampFigures';
 
 const SKILL = 'pilot-lamp-circuit';
@@ -26,28 +26,13 @@ const modeOf = (hookup: PilotHookup) =>
     }),
   );
 
-const describe = (hookup: PilotHookup, load: string) =>
+const behaviourOf = (hookup: PilotHookup, load: string) =>
   ({
-    supply: {
-      name: 'PL が電源と並列',
-      why: 'PL には，S を通らずにいつも電源の電圧が加わる。常時点灯の回路である。',
-    },
-    load: {
-      name: `PL が${load}と並列`,
-      why: `S を入れたときだけ，${load}と PL の両方に電圧が加わる。同時点滅の回路である。`,
-    },
-    switch: {
-      name: 'PL が S と並列',
-      why: `S が切のときは${load}を通るわずかな電流で光り，入にすると消える。異時点滅の回路である。`,
-    },
-    series: {
-      name: `PL が${load}と直列`,
-      why: `PL の大きな抵抗で電流がほとんど流れず，S を入れても${load}が働かない。`,
-    },
+    supply: 'PL には，S を通らずにいつも電源の電圧が加わる。常時点灯の回路である。',
+    load: `S を入れたときだけ，${load}と PL の両方に電圧が加わる。同時点滅の回路である。`,
+    switch: `S が切のときは${load}を通るわずかな電流で光り，入にすると消える。異時点滅の回路である。`,
+    series: `PL の大きな抵抗で電流がほとんど流れず，S を入れても${load}が働かない。`,
   })[hookup];
-
-const altOf = ({ hookup, load }: PilotCircuit) =>
-  `電源に S と${load}を直列につなぎ，${describe(hookup, load).name}に入っている回路`;
 
 const teaching = (circuit: PilotCircuit) => ({
   point: 'パイロットランプの光り方は，何と並列につなぐかで決まる。',
@@ -58,7 +43,7 @@ const teaching = (circuit: PilotCircuit) => ({
     '電源の両端には，S に関係なくいつも電圧がある。',
   ],
   remember: '負荷と並列は同時点滅，スイッチと並列は異時点滅，電源と並列は常時点灯。',
-  explanationFigure: { image: pilotStates(circuit), alt: 'S が切のときと入のときの PL の状態' },
+  explanationFigure: pilotStates(circuit),
   source: 'オームの法則（直列回路の分圧）',
 });
 
@@ -81,8 +66,11 @@ const pickCircuit = defineTemplate({
     const right = PILOT_HOOKUPS.reduce((found, next) => (modeOf(next) === mode ? next : found));
     const option = (hookup: PilotHookup) => {
       const circuit = { hookup, load, layout };
-      const { name, why } = describe(hookup, load);
-      return { figure: { image: pilotChoice(circuit), alt: altOf(circuit) }, name, reason: why };
+      return {
+        figure: pilotFigure(circuit, 170),
+        name: hookupName(circuit),
+        reason: behaviourOf(hookup, load),
+      };
     };
     const { name, when } = MODES[mode];
     const wish = byName ? `${name}となる` : ` ${when}点灯する`;
@@ -104,17 +92,19 @@ const readCircuit = defineTemplate({
     const { hookup: shown, load } = circuit;
     const option = (hookup: PilotHookup) => {
       const mode = modeOf(hookup);
-      const { name, why } = describe(hookup, load);
       return {
         text: mode
           ? `${load}は正常に働き，PL は ${MODES[mode].when}点灯する。`
           : `${load}は正常に働かず，PL は ${MODES.together.when}点灯する。`,
-        reason: hookup === shown ? why : `${name}に入っているときの動作である。`,
+        reason:
+          hookup === shown
+            ? behaviourOf(hookup, load)
+            : `${hookupName({ hookup, load })}に入っているときの動作である。`,
       };
     };
     return {
       stem: `図の回路でスイッチ S を操作したときの，${load}とパイロットランプ PL の動作として，正しいものは。\n${PROVISO}`,
-      figure: { image: pilotStem(circuit), alt: altOf(circuit) },
+      figure: pilotFigure(circuit, 340),
       key: option(shown),
       wrong: PILOT_HOOKUPS.filter(hookup => hookup !== shown).map(option),
       ...teaching(circuit),

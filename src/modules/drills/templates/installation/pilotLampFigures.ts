@@ -1,4 +1,5 @@
-import { circle, lineArt, PAPER, place, rect } from '../../../drawing';
+import type { Figure } from '../../../course';
+import { circle, label, lineArt, PAPER, place, rect } from '../../../drawing';
 import type { Children, Point } from '../../../drawing';
 import {
   caption,
@@ -13,6 +14,7 @@ import type { Part, Side } from '../../../drawing/circuit';
 import { pilotCircuitState } from '../../../electrical';
 import type { PilotHookup } from '../../../electrical';
 
+const WIDTH = 170;
 const SIZE = 13;
 const GLOW = '#FFD21F';
 
@@ -80,23 +82,34 @@ function parts({ hookup, load, layout }: PilotCircuit, contact: Part, lit: boole
   ];
 }
 
-export const pilotChoice = (circuit: PilotCircuit) =>
-  lineArt(170, 140, parts(circuit, openSwitch, false));
+export const hookupName = ({ hookup, load }: Omit<PilotCircuit, 'layout'>) =>
+  ({
+    supply: 'PL が電源と並列',
+    load: `PL が${load}と並列`,
+    switch: 'PL が S と並列',
+    series: `PL が${load}と直列`,
+  })[hookup];
 
-export const pilotStem = (circuit: PilotCircuit) =>
-  lineArt(340, 140, place([85, 0], parts(circuit, openSwitch, false)));
+/** With the switch off, in the middle of a figure of this width. */
+export const pilotFigure = (circuit: PilotCircuit, width: number): Figure => ({
+  image: lineArt(width, 140, place([(width - WIDTH) / 2, 0], parts(circuit, openSwitch, false))),
+  alt: `電源に S と${circuit.load}を直列につなぎ，${hookupName(circuit)}に入っている回路`,
+});
 
 /** The circuit with its switch off and then on. */
-export const pilotStates = (circuit: PilotCircuit) =>
-  lineArt(
-    340,
-    164,
+export const pilotStates = (circuit: PilotCircuit): Figure => ({
+  image: lineArt(
+    2 * WIDTH,
+    186,
+    label(WIDTH, 12, hookupName(circuit), { bold: true }),
     [false, true].map((on, column) => {
       const { pilotLit } = pilotCircuitState(circuit.hookup, on);
-      const label = `S が${on ? '入' : '切'}：PL は${pilotLit ? '点灯' : '消灯'}`;
+      const state = `S が${on ? '入' : '切'}：PL は${pilotLit ? '点灯' : '消灯'}`;
       return place(
-        [170 * column, 0],
-        [parts(circuit, on ? closedSwitch : openSwitch, pilotLit), caption([85, 150], { label })],
+        [WIDTH * column, 22],
+        [parts(circuit, on ? closedSwitch : openSwitch, pilotLit), label(WIDTH / 2, 150, state)],
       );
     }),
-  );
+  ),
+  alt: `${hookupName(circuit)}の回路で，S が切のときと入のときの PL の状態`,
+});
