@@ -106,7 +106,7 @@ export const flatFile = studio(
 
 const onMouth = (angle: number, radius: number) => {
   const [x, y] = polar([0, 0], radius, angle);
-  return xy([x * 0.74 + 22, y]);
+  return xy([x * 0.74 + 34, y]);
 };
 
 export const chamferTool = studio(
@@ -120,8 +120,8 @@ export const chamferTool = studio(
       within(disc(40, 0, 55, 76), [
         recess(disc(14, 0, 55, 76), 'iron', 8, 0.1),
         steps(0, 315, 8).map(angle => [
-          plate(`M44,0 L${onMouth(angle + 15, 78)} L${onMouth(angle + 26, 78)} L26,0Z`, 'blued', 1),
-          scribed(`M44,0 L${onMouth(angle + 15, 78)}`, 'steel', 0.9, 1.4),
+          plate(`M44,0 L${onMouth(angle + 15, 88)} L${onMouth(angle + 22, 88)} L34,0Z`, 'blued', 1),
+          scribed(`M44,0 L${onMouth(angle + 15, 88)}`, 'steel', 0.9, 1.4),
         ]),
         domed(disc(42, 0, 7, 8), 'darkSteel'),
       ]),

@@ -89,7 +89,7 @@ items:
     aliases: [めんとりき, 面取り器]
     use: 硬質ポリ塩化ビニル電線管の切り口の角を削るのに用いる。
     look: 短い筒の中に，刃が放射状に並んだ工具
-    clue: コップ形の筒の中に，円すい状に組んだ刃がある。
+    clue: コップ形の筒の中に，刃が放射状に並ぶ。軸はない。
     lookAlikes: [pic_hole_saw, pic_resin_pipe_cutter, pic_threader, pic_torch]
   - id: pic_torch
     name: トーチランプ
