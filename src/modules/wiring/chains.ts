@@ -52,7 +52,7 @@ function fourWayOrders({ runs }: Circuit, from: Member, to: Member, fourWays: Me
   return fourWays.length ? orders(treeOf({ source: from.at, runs }).root) : [[]];
 }
 
-function chainsOfGroup(circuit: Circuit, tree: Tree, group: string): Chain[] {
+function chainsOfGroup(circuit: Circuit, tree: Tree, group: string, anyOrder: boolean): Chain[] {
   const ofType = (type: DeviceType) =>
     membersOf(circuit).filter(one => one.group === group && one.type === type);
   const [singles, fourWays] = [ofType('switch'), ofType('switch4way')];
@@ -65,7 +65,7 @@ function chainsOfGroup(circuit: Circuit, tree: Tree, group: string): Chain[] {
     throw new Error(`Group ${group} needs one switch, or two 3-ways with any 4-ways`);
   }
   const between = (from: Member, to: Member) =>
-    fourWayOrders(circuit, from, to, fourWays).map(order => ({
+    (anyOrder ? permutations(fourWays) : fourWayOrders(circuit, from, to, fourWays)).map(order => ({
       group,
       switches: [from, ...order, to],
     }));
@@ -73,10 +73,10 @@ function chainsOfGroup(circuit: Circuit, tree: Tree, group: string): Chain[] {
 }
 
 /** Every way to chain every group's switches. The nearer 3-way takes the live first. */
-export function chainChoices(circuit: Circuit, tree: Tree): Chain[][] {
+export function chainChoices(circuit: Circuit, tree: Tree, anyOrder: boolean): Chain[][] {
   const groups = circuit.devices.filter(isGrouped).map(({ group, type, at }) => {
     if (group === undefined) throw new Error(`The ${type} at ${at} has no group`);
     return group;
   });
-  return combinations(unique(groups).map(group => chainsOfGroup(circuit, tree, group)));
+  return combinations(unique(groups).map(group => chainsOfGroup(circuit, tree, group, anyOrder)));
 }

@@ -11,7 +11,12 @@ type Loose = Omit<Net, 'runs'>;
 export const terminalId = ({ device, pole }: Terminal) =>
   `${device === SUPPLY ? 'supply' : device}.${pole}`;
 
-export const placeOf = (circuit: Circuit, { device }: Terminal) =>
+export const isSwitched = ({ role }: Net) => role === 'return' || role === 'traveller';
+
+export const devicesOn = ({ devices }: Circuit, { terminals }: Net) =>
+  devices.filter((_, at) => terminals.some(({ device }) => device === at));
+
+const placeOf = (circuit: Circuit, { device }: Terminal) =>
   circuit.devices[device]?.at ?? circuit.source;
 
 function supplyNets({ supply, volts }: Circuit): Loose[] {

@@ -1,6 +1,6 @@
 import { chainChoices } from './chains';
 import { first, leastBy, sum, unique } from './lists';
-import { netsOf } from './nets';
+import { isSwitched, netsOf } from './nets';
 import { touches, treeOf } from './tree';
 import type { Circuit, Joint, Run, Wiring } from './types';
 
@@ -17,11 +17,14 @@ function withLeads(circuit: Circuit): Circuit {
   };
 }
 
-/** The circuit wired with each pair of 3-ways either way round. Throws if it cannot be wired. */
-export function wiringsOf(given: Circuit): Wiring[] {
+/**
+ * The circuit wired with each pair of 3-ways either way round, and its 4-ways in a shortest order
+ * unless `anyOrder` is set. Throws if it cannot be wired.
+ */
+export function wiringsOf(given: Circuit, { anyOrder = false } = {}): Wiring[] {
   const circuit = withLeads(given);
   const tree = treeOf(circuit);
-  return chainChoices(circuit, tree).map(chains => ({
+  return chainChoices(circuit, tree, anyOrder).map(chains => ({
     circuit,
     nets: netsOf(circuit, tree, chains),
   }));
@@ -34,6 +37,10 @@ export const solve = (circuit: Circuit) => first(leastBy(wiringsOf(circuit), con
 
 export const conductorsIn = ({ nets }: Wiring, run: Run) =>
   nets.filter(net => net.runs.includes(run));
+
+/** No switch on one side of the run works a load on the other. */
+export const holdsSupplyOnly = (wiring: Wiring, run: Run) =>
+  !conductorsIn(wiring, run).some(isSwitched);
 
 export function jointsIn({ circuit, nets }: Wiring, box: string): Joint[] {
   if (!circuit.boxes.includes(box)) throw new Error(`${box} is not a joint box`);

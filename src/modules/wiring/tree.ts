@@ -1,4 +1,4 @@
-import type { Circuit, Run } from './types';
+import type { Circuit, Device, Run } from './types';
 
 /** A place, seen from the supply. */
 export interface Place {
@@ -57,4 +57,12 @@ export function runBetween({ runs }: Circuit, [a, b]: readonly [string, string])
   const run = runs.find(one => touches(one, a) && farEnd(one, a) === b);
   if (!run) throw new Error(`There is no run between ${a} and ${b}`);
   return run;
+}
+
+/** The devices that a run serves, on its side away from the supply. */
+export function devicesFedBy(circuit: Circuit, run: Run): Device[] {
+  const places = placesFrom(treeOf(circuit).root)
+    .filter(place => place.feed === run)
+    .flatMap(placesFrom);
+  return circuit.devices.filter(({ at }) => places.some(({ id }) => id === at));
 }

@@ -1,3 +1,21 @@
+import type { Ask } from '../../../wiring';
 import type { Template } from '../../template';
+import { drawnTemplate } from './drawn';
+import { planTemplate } from './onPlan';
 
-export const wiringTemplates: Template[] = [];
+export { drawnDraft } from './draft';
+export { rollProblem } from './drawn';
+
+/** The exam's five kinds of 複線図 question. */
+export const KINDS: readonly { ask: Ask; skill: string }[] = [
+  { ask: 'conductors', skill: 'minimum-conductors' },
+  { ask: 'cables', skill: 'cable-for-run' },
+  { ask: 'sleeves', skill: 'box-sleeve-count' },
+  { ask: 'marks', skill: 'box-sleeve-marks' },
+  { ask: 'connectors', skill: 'box-connector-count' },
+];
+
+export const wiringTemplates: Template[] = KINDS.flatMap(({ ask, skill }) => [
+  planTemplate(ask, skill),
+  drawnTemplate(ask, skill),
+]);
