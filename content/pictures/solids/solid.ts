@@ -41,8 +41,7 @@ export interface Part {
 /** Parts are painted in the order given, so list the far ones first. */
 export type Solid = Part | readonly Solid[];
 
-export const partsOf = (solid: Solid): Part[] =>
-  'surfaces' in solid ? [solid] : solid.flatMap(partsOf);
+const partsOf = (solid: Solid): Part[] => ('surfaces' in solid ? [solid] : solid.flatMap(partsOf));
 
 export const warp = (solid: Solid, to: (point: Vector) => Vector): Part[] =>
   partsOf(solid).map(part => ({
