@@ -5,6 +5,7 @@ import { equipmentTemplates } from './equipment';
 import { inspectionTemplates } from './inspection';
 import { installationTemplates } from './installation';
 import { lawTemplates } from './law';
+import { rearWiringTemplates } from './rearWiring';
 import { theoryTemplates } from './theory';
 import { wiringTemplates } from './wiring';
 
@@ -17,4 +18,5 @@ export const TEMPLATES: Template[] = [
   ...lawTemplates,
   ...diagramTemplates,
   ...wiringTemplates,
+  ...rearWiringTemplates,
 ];

@@ -1,0 +1,4 @@
+export * from './schematic';
+export * from './singleLine';
+export * from './types';
+export * from './view';
