@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { AC_ELEMENTS, acCircuit, afterBreak, sineWave, threePhaseLoad } from '.';
+import { AC_ELEMENTS, acCircuit, afterBreak, sineWave, threePhaseLoad, threePhasePower } from '.';
 
 // The formulas are derived here from waveforms alone: v = Ri, v = L di/dt and i = C dv/dt.
 const HERTZ = 50;
@@ -113,6 +113,8 @@ test.each(['star', 'delta'])('line values and total power of a %s load', connect
     const load = threePhaseLoad(connection, { lineVolts, resistance, reactance });
     expect(load('lineAmps')).toBeCloseTo(lineAmps);
     expect(load('totalWatts')).toBeCloseTo(total);
+    const powerFactor = resistance / Math.hypot(resistance, reactance);
+    expect(threePhasePower({ lineVolts, lineAmps, powerFactor })('totalWatts')).toBeCloseTo(total);
   });
 });
 

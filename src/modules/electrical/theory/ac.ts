@@ -18,7 +18,7 @@ export type AcQuantity =
   | 'reactiveFactor'
   | 'unity';
 
-export type AcConnection = 'series' | 'parallel';
+type AcConnection = 'series' | 'parallel';
 
 const eitherWay = (): Law<AcQuantity>[] => [
   product('volts', ['amps', 'impedance']),

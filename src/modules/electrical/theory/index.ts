@@ -1,5 +1,5 @@
 export { AC_ELEMENTS, acCircuit, sineWave } from './ac';
-export type { AcConnection, AcElement, AcQuantity } from './ac';
+export type { AcElement } from './ac';
 export * from './constants';
 export * from './dc';
 export * from './network';

@@ -7,7 +7,7 @@ import type { NetworkBranch } from './network';
 
 export type ThreePhaseConnection = 'star' | 'delta';
 
-export type ThreePhaseQuantity = AcQuantity | 'lineVolts' | 'lineAmps' | 'totalWatts';
+type ThreePhaseQuantity = AcQuantity | 'lineVolts' | 'lineAmps' | 'totalWatts';
 
 /** A balanced load. Each phase is a series `acCircuit`, and goes by that circuit's names. */
 export function threePhaseLoad(
@@ -19,13 +19,19 @@ export function threePhaseLoad(
     [
       product('lineVolts', ['volts'], connection === 'star' ? root3 : 1),
       product('lineAmps', ['amps'], connection === 'delta' ? root3 : 1),
-      product('totalWatts', ['lineVolts', 'lineAmps', 'powerFactor'], root3),
-      product('totalWatts', ['watts'], 3),
       ...seriesLaws(),
+      product('totalWatts', ['watts'], 3),
     ],
     { ...known, unity: 1 },
   );
 }
+
+/** A balanced load, such as a motor, known only from its lines. */
+export const threePhasePower = (known: Known<ThreePhaseQuantity>, root3 = Math.sqrt(3)) =>
+  deduce<ThreePhaseQuantity>(
+    [product('totalWatts', ['lineVolts', 'lineAmps', 'powerFactor'], root3)],
+    known,
+  );
 
 const LINES = ['a', 'b', 'c'];
 const ARMS = { star: ['ao', 'bo', 'co'], delta: ['ab', 'bc', 'ac'] };

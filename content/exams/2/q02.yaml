@@ -1,0 +1,4 @@
+skill: resistivity-formula
+template: resistivity-rearranged
+givens: { asked: length, by: diameter, units: mixed }
+position: イ
