@@ -20,9 +20,9 @@ export const tables = {
 };
 
 export const figures = {
-  fig_pilot_with_load: pilotStates({ hookup: 'load', load: '換気扇', layout: 'loop' }),
-  fig_pilot_with_switch: pilotStates({ hookup: 'switch', load: '電灯', layout: 'loop' }),
-  fig_pilot_with_supply: pilotStates({ hookup: 'supply', load: '電灯', layout: 'loop' }),
+  fig_pilot_with_load: pilotStates({ hookup: 'load', load: '換気扇', layout: 'ladder' }),
+  fig_pilot_with_switch: pilotStates({ hookup: 'switch', load: '電灯', layout: 'ladder' }),
+  fig_pilot_with_supply: pilotStates({ hookup: 'supply', load: '電灯', layout: 'ladder' }),
   fig_sound_branches: soundBranchesFigure(),
   fig_magnetic_balance: sketch(
     '2つの単相負荷への配管。負荷ごとに管を分けると平衡し，電源の線ごとに分けると平衡しない',

@@ -15,7 +15,7 @@ import {
 import type { Enclosure, Exemption } from '../../../src/modules/electrical';
 import { block, dimension, pointer, rule, sketch, TINTS, tube, words } from './sketch';
 
-const TO_EARTH_HEADS = ['対地電圧 150 V 以下', '150 V 超'];
+const TO_EARTH_HEADS = ['対地電圧 150 V 以下', '対地電圧 150 V 超'];
 const TO_EARTH_VOLTS = [100, 200];
 
 const conditions = (head: string, exemptions: readonly Exemption[]) => ({

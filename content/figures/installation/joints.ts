@@ -23,13 +23,16 @@ function tapeStack(x: number, name: string, tape: Tape, wraps: number) {
   ];
 }
 
-/** How many 1.6 mm wires take this mark beside so many of 2.0 mm. */
-function thinWires(mark: CrimpMark, thick: number): string {
-  const counts = [0, 1, 2, 3, 4, 5, 6, 7].filter(
-    thin => sleeveFor([...Array(thick).fill('2.0mm'), ...Array(thin).fill('1.6mm')])?.mark === mark,
-  );
-  return counts.length ? `${[...new Set([counts[0], counts.at(-1)])].join('～')}本` : '−';
-}
+/** The joints that take this mark, as size × count. */
+const jointsMarked = (mark: CrimpMark) =>
+  [0, 1, 2, 3, 4, 5].flatMap(thick => {
+    const takes = (thin: number) =>
+      sleeveFor([...Array(thick).fill('2.0mm'), ...Array(thin).fill('1.6mm')])?.mark === mark;
+    const counts = [1, 2, 3, 4, 5, 6, 7].filter(takes);
+    const thins = `1.6×${[...new Set([counts[0], counts.at(-1)])].join('～')}`;
+    const mixed = thick ? `2.0×${thick} と ${thins}` : thins;
+    return [...(takes(0) ? [`2.0×${thick}`] : []), ...(counts.length ? [mixed] : [])];
+  });
 
 export const tables = {
   tape_wraps: {
@@ -42,12 +45,9 @@ export const tables = {
       }`,
     ]),
   },
-  marks_by_thin_wires: {
-    head: ['2.0 mm の本数', ...CRIMP_MARKS.map(mark => `刻印 ${mark}`)],
-    rows: [0, 1, 2, 3, 4, 5].map(thick => [
-      `${thick}本`,
-      ...CRIMP_MARKS.map(mark => thinWires(mark, thick)),
-    ]),
+  joints_by_crimp_mark: {
+    head: ['電線の直径［mm］×本数', '刻印'],
+    rows: CRIMP_MARKS.flatMap(mark => jointsMarked(mark).map(joint => [joint, mark])),
   },
 };
 

@@ -51,7 +51,7 @@ export function isAllowedOnOutsideWall(method: WiringMethod, exposure: Exposure)
   return INDOOR_REACH[method].sealed === 'any';
 }
 
-export interface ServiceRun {
+interface ServiceRun {
   timber: boolean;
   exposure: Exposure;
   /** Of a cable: 鉛被, アルミ被 or MI. */

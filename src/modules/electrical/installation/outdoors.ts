@@ -13,7 +13,7 @@ export const SERVICE_DROP_HEIGHTS = {
 export const BURIAL_DEPTHS_M = { underHeavyLoads: 1.2, elsewhere: 0.6 } as const;
 
 /** A run taken off an indoor circuit of 300 V or less, and that circuit's overcurrent device. */
-export interface Extension {
+interface Extension {
   lengthM: number;
   device: 'breaker' | 'fuse';
   ratingA: number;

@@ -37,7 +37,7 @@ const leastHeight = defineTemplate({
       };
     };
     return {
-      stem: `設備を高い位置に取り付けて，${CONTACT_PROTECTIONS[asked.measure].name}を施したい。${SIDES[asked.side]}に必要な高さの最小値［m］は。`,
+      stem: `設備を${SIDES[asked.side]}の高い位置に取り付けて，${CONTACT_PROTECTIONS[asked.measure].name}を施したい。必要な高さの最小値［m］は。`,
       key: option(asked),
       wrong: keysOf(CONTACT_PROTECTIONS).flatMap(measure =>
         keysOf(SIDES).map(side => option({ measure, side })),

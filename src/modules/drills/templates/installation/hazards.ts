@@ -117,7 +117,7 @@ const wiringsForHazard = bothForms({
   candidates: () => keysOf(WIRINGS),
   judge,
   frame: hazard => ({
-    lead: `${SITES[hazard]}で，電気設備が点火源となるおそれがある。次の低圧屋内配線の工事のうち，ここに`,
+    lead: `${SITES[hazard]}に，低圧屋内配線を設ける。次の工事のうち，ここに`,
     words: MAY_INSTALL,
     ...TEACHING,
     source: `電技解釈 第${HAZARDS[hazard].article}条`,

@@ -11,7 +11,7 @@ export interface Verdict extends Option {
   about?: string;
 }
 
-export interface Framing extends Omit<Draft, 'stem' | 'key' | 'wrong'> {
+interface Framing extends Omit<Draft, 'stem' | 'key' | 'wrong'> {
   /** The stem, up to the word that says which kind of work is wanted. */
   lead: string;
   words?: readonly [holds: string, fails: string];
@@ -19,7 +19,7 @@ export interface Framing extends Omit<Draft, 'stem' | 'key' | 'wrong'> {
 }
 
 /** `Setup` is what the stem says of all four works. */
-export interface Rule<Work, Setup = undefined> {
+interface Rule<Work, Setup = undefined> {
   id: string;
   skill: string;
   setup: v.GenericSchema<unknown, Setup>;

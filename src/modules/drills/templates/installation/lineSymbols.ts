@@ -77,7 +77,7 @@ const pairs = oddOneOut({
     about: shown.pipe,
     figure: drawn(shown),
     text: inWords(said),
-    name: `図記号は，${inWords(shown)}`,
+    name: `${LAYINGS[shown.laying].line}と「${PIPE_CODES[shown.pipe].code}」`,
     reason: reading(shown),
   }),
   frame: () => ({ lead: '配線図の図記号に，その工事の説明を添えた。説明が', ...TEACHING }),

@@ -7,11 +7,27 @@ import { loadOf, pipesOf, pipingParts } from './magneticBalanceFigure';
 const SUPPLIES = {
   '1φ2W': {
     name: '単相2線式',
-    ways: ['A1 A2', 'A1 A2|B1 B2', 'A1 A2 B1 B2', 'A1|A2', 'A1 B1|A2 B2', 'A1 A2|B1|B2'],
+    ways: [
+      'A1 A2',
+      'A1 A2|B1 B2',
+      'A1 A2 B1 B2',
+      'A1|A2',
+      'A1 B1|A2 B2',
+      'A1 A2|B1|B2',
+      'A1 A2 B1|B2',
+    ],
   },
   '1φ3W': {
     name: '単相3線式',
-    ways: ['A1 A2 A3', 'A1 A2|B2 B3', 'A1 A3|B1 B2', 'A1|A2|A3', 'A1 A2|A3', 'A1 B1|A2 B3'],
+    ways: [
+      'A1 A2 A3',
+      'A1 A2|B2 B3',
+      'A1 A3|B1 B2',
+      'A1|A2|A3',
+      'A1 A2|A3',
+      'A1 B1|A2 B3',
+      'A1 A2 A3|B1 B3',
+    ],
   },
   '3φ3W': {
     name: '三相3線式',
@@ -21,6 +37,7 @@ const SUPPLIES = {
       'A1 A3|B1 B2 B3',
       'A1|A2|A3',
       'A1|A2 A3',
+      'A1 A2 A3 B1|B2 B3',
       'A1 A2|A3 B1 B2',
       'A1 B1|A2 B2|A3 B3',
     ],
@@ -54,10 +71,10 @@ export const magneticBalanceTemplate = oddOneOut({
         image: lineArt(170, 160, pipingParts({ supply, way })),
         alt: `${name}。${contents.map((held, at) => `${at + 1}本目の管に${held}`).join('，')}`,
       },
-      name: `${name}，${split ? '回路が管に分かれる' : '回路が管にまとまる'}`,
+      name: `${name}，${split ? '平衡しない配管' : '平衡する配管'}`,
       reason: split
         ? `負荷${split}の電線が${shares(split).join('本と')}本に分かれて別の管に入り，磁束が打ち消されない。`
-        : `${contents.join('，')}は，途中で分かれずに同じ管を通るので，磁束が打ち消し合う。`,
+        : `${contents.join('，')}が，${pipes.length > 1 ? 'それぞれ' : ''}1本の管にまとまるので，磁束が打ち消し合う。`,
     };
   },
   frame: () => ({

@@ -29,11 +29,11 @@ function reachText(method: WiringMethod): string {
       .map(exposure => EXPOSURES[exposure])
       .join('と');
   const limits = [
-    where('any') && `${where('any')}（湿気があってもよい）`,
-    where('dry') && `${where('dry')}（乾燥している場合だけ）`,
+    where('any') && `湿気があっても${where('any')}に`,
+    where('dry') && `乾燥していれば${where('dry')}に`,
   ];
   return where('none')
-    ? `${WIRING_METHODS[method]}ができるのは，${limits.filter(Boolean).join('と，')}である。`
+    ? `${WIRING_METHODS[method]}は，${limits.filter(Boolean).join('，')}施設できる。それ以外にはできない。`
     : `${WIRING_METHODS[method]}は，どの区分の場所にも施設できる。`;
 }
 

@@ -105,7 +105,7 @@ const crimps = bothForms({
     ),
   judge: ({ mark, ...wires }) => ({
     holds: mark === markOf(wires),
-    text: `${wiresText(wires)}を，${crimpText(mark)}`,
+    text: `${wiresText(wires)}に対し，${crimpText(mark)}`,
     reason: worked(wires),
   }),
   frame: () => ({
