@@ -55,6 +55,7 @@ it.each([
   ['line_1p3w', 'voltage_drop', unbalanced, 'its own drop'],
   ['line_3p3w', 'frequency', { wire_ohm: 1, line_A: 1 }, 'frequency is not one of'],
   ['line_3p3w', 'line_loss', { wire_ohm: -1, line_A: 1 }, 'Expected >=0'],
+  ['feeder_sizing', 'minimum_allowable_current', { ...motors, demand: 80 }, '"demand"'],
   ['allowable_current', 'base_current', { area_mm2: 7 }, 'not a wire size'],
 ])('%s refuses %s when it cannot be done', (kind, asked, given, message) => {
   expect(() => distributionSolvers[kind](given, asked)).toThrow(message);

@@ -44,7 +44,8 @@ const allowableCurrent = solverOf(
 );
 
 const feeder = solverOf(
-  v.object({
+  // Strict, or a misspelt given would fall back to its default and give a wrong answer.
+  v.strictObject({
     motors_A: v.array(amount),
     other_loads_A: v.optional(v.array(amount), []),
     demand_factor_percent: v.optional(v.pipe(amount, v.maxValue(100)), 100),

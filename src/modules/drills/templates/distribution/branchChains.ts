@@ -73,6 +73,12 @@ function findings(one: Chain) {
   ];
 }
 
+function verdictOn(one: Chain): string {
+  const [fault] = branchFaults(one);
+  if (!fault) return '適切な回路';
+  return `${fault === 'thin-wire' ? '電線' : 'コンセント'}が${FAULT_NAMES[fault]}回路`;
+}
+
 const reasonFor = (one: Chain) =>
   findings(one)
     .filter(({ fault }) => fault || isLawful(one))
@@ -113,7 +119,7 @@ function askChains(chains: Chain[], { wantLawful, bySymbol }: Form): Draft {
     one => isLawful(one) === wantLawful,
     one => ({
       figure: chainFigure(one, bySymbol),
-      name: `${protectionName(one)}の回路`,
+      name: verdictOn(one),
       reason: reasonFor(one),
     }),
   );

@@ -55,7 +55,7 @@ export const branchLimitTemplate = defineTemplate({
       wrong: BRANCH_RULES.filter(row => row !== rule)
         .sort((a, b) => gap(a) - gap(b))
         .map(option),
-      working: [`${protectionName(protection)}では，${name}は ${text(rule)}。`],
+      working: [`${protectionName(protection)}では，${name}は「${text(rule)}」である。`],
       ...branchTeaching(protection),
     };
   },

@@ -13,7 +13,7 @@ const skill = 'derating-factors';
 
 const raceway = v.picklist(['金属管', '合成樹脂管', '金属可とう電線管']);
 
-/** The bands for 16 wires and more are in the note, but no paper asks them. */
+/** The bands for 16 wires and more are in the note for reference only. */
 const askedBands = () => DERATING_BANDS.slice(0, 4);
 
 const rollWires = (random: Random, { least, most }: DeratingBand) =>

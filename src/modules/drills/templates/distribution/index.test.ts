@@ -74,11 +74,11 @@ it.each([
   ['tap-longest', { feederA: 60, size: '5.5mm2' }, '制限なし'],
   ['tap-longest', { feederA: 100, size: '5.5mm2' }, '3'],
   ['tap-thinnest-cable', { feederA: 75, lengthM: 9 }, '8'],
-  ['branch-with-fuses', { chains: [...unlawful, lawful[0]] }, '40 A の配線用遮断器の回路'],
-  ['branch-unlawful', { chains: [...lawful, unlawful[0]] }, '20 A のヒューズの回路'],
+  ['branch-with-fuses', { chains: [...unlawful, lawful[0]] }, '40 A の配線用遮断器'],
+  ['branch-unlawful', { chains: [...lawful, unlawful[0]] }, '20 A のヒューズ'],
 ])('%s has the key worked out by hand', (id, givens, expected) => {
   const { key } = ask(id, givens);
-  expect(key.text ?? key.name).toBe(expected);
+  expect(key.text ?? key.figure.alt.split('，')[0]).toBe(expected);
 });
 
 it.each([

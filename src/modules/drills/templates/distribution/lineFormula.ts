@@ -82,10 +82,12 @@ function written(coefficient: number, quantity: Quantity, resistance: string): s
 const lineFormula = (supply: Supply, quantity: Quantity) =>
   written(SYSTEMS[supply].coefficients()[quantity], quantity, 'r');
 
+const titleOf = (supply: Supply) => `${SYSTEMS[supply].name}${supply === '1φ3W' ? '（平衡）' : ''}`;
+
 export const lineFormulaTable = (): Table => ({
   head: ['配電方式', '電圧降下', '電力損失'],
   rows: (['1φ2W', '1φ3W', '3φ3W'] as const).map(supply => [
-    `${SYSTEMS[supply].name}${supply === '1φ3W' ? '（平衡）' : ''}`,
+    titleOf(supply),
     ...QUANTITIES.map(quantity => lineFormula(supply, quantity)),
   ]),
 });
@@ -125,7 +127,7 @@ export const formulaTemplate = (
         ...options,
         point: '電線 1 本分を求めてから，配電方式で決まる倍数を掛ける。',
         working: [`電線 1 本分は ${written(1, quantity, resistance)}。`, system[quantity]],
-        remember: `${system.name}は，電圧降下 ${lineFormula(supply, 'drop')}，電力損失 ${lineFormula(supply, 'loss')}。`,
+        remember: `電線 1 線の抵抗が r なら，${titleOf(supply)}は電圧降下 ${lineFormula(supply, 'drop')}，電力損失 ${lineFormula(supply, 'loss')}。`,
         source: SOURCES.ohm,
       };
     },

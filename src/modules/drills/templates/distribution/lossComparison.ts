@@ -17,7 +17,7 @@ function compared({ wireOhm, loadA }: BalancedLine) {
   const onThree = threeWireLoss(wireOhm, [loadA, loadA]);
   const size = watts(LOAD_V * loadA);
   const asking = (wanted: string, lastStep: string) => ({
-    stem: `${size} の抵抗負荷 A，B を，図 1 は単相 2 線式で，図 2 は単相 3 線式で使っている。${wanted}は。\nただし，負荷の電圧はどれも ${volts(LOAD_V)}，電線 1 線の抵抗はどれも ${ohms(wireOhm)} とする。`,
+    stem: `どちらも ${size} の抵抗負荷 A，B を，図 1 は単相 2 線式で，図 2 は単相 3 線式で使っている。${wanted}は。\nただし，負荷の電圧はどれも ${volts(LOAD_V)}，電線 1 線の抵抗はどれも ${ohms(wireOhm)} とする。`,
     figure: framed(comparisonSketch({ ohms: ohms(wireOhm) })),
     point: '単相 3 線式では電線の電流が半分になり，損失は電流の 2 乗に比例する。',
     working: [

@@ -46,7 +46,7 @@ function summed(given: Sections, { name, of, power, unit }: typeof DROP) {
   const steps = shares.map((flow, at) => {
     const beyond = given.slice(at).map(one => num(one.loadA));
     const current = `${beyond.length > 1 ? `${beyond.join(' + ')} = ` : ''}${amps(flow.amps)}`;
-    return `${sectionName(at)}は ${current}。${name}は 2 × ${num(flow.wireOhm)} × ${num(flow.amps)}${power} = ${unit(flow.share)}`;
+    return `${sectionName(at)}の電流は ${current}。${name}は 2 × ${num(flow.wireOhm)} × ${num(flow.amps)}${power} = ${unit(flow.share)}`;
   });
   const stretches = shares.map(flow => ({
     load: amps(flow.loadA),
@@ -61,7 +61,8 @@ function summed(given: Sections, { name, of, power, unit }: typeof DROP) {
     steps: [...given.flatMap((one, at) => resistanceSteps(one, `${sectionName(at)}の`)), ...steps],
     teaching: {
       point: `区間ごとに電流を求め，往復 2 本分の${name} 2rI${power} を足し合わせる。`,
-      remember: '電源に近い区間には，その先にある全部の負荷の電流が流れる。',
+      remember:
+        '電源に近い区間には，その先にある全部の負荷の電流が流れる。電流は末端の側から足していく。',
       explanationFigure: framed(twoWireSketch(stretches)),
       source: SOURCES.kirchhoff,
     },

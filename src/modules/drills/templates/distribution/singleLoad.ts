@@ -66,7 +66,8 @@ function lineOf(line: Givens) {
         ...resistanceSteps(line),
         ...steps,
       ],
-      remember: 'こう長は片道の長さ。単相 2 線式は，行きと帰りで 2 倍する。',
+      remember:
+        'こう長は片道の長さで，km に直してから掛ける。単相 2 線式は，行きと帰りで 2 倍する。',
       explanationFigure: drawn({ ohms: ohms(wireOhm), flow: amps(loadA), effect }),
       source: SOURCES.ohm,
     }),

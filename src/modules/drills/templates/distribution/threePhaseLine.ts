@@ -30,7 +30,11 @@ const RUNS: WireRun[] = [
   { wireOhm: 0.1 },
   { wireOhm: 0.15 },
   { wireOhm: 0.2 },
+  { wireOhm: 0.25 },
   { wireOhm: 0.3 },
+  { lengthM: 40, ohmPerKm: 2 },
+  { lengthM: 30, ohmPerKm: 4 },
+  { lengthM: 50, ohmPerKm: 4 },
   { lengthM: 20, ohmPerKm: 5 },
   { lengthM: 40, ohmPerKm: 2.5 },
   { lengthM: 25, ohmPerKm: 2 },
@@ -38,9 +42,11 @@ const RUNS: WireRun[] = [
 
 /** Each wire drops a whole number of volts, four at most. */
 function roll(random: Random): Givens {
-  const run = random.pick(RUNS);
-  const fits = (lineA: number) => isMultiple(ohmOf(run) * lineA, 1) && ohmOf(run) * lineA <= 4;
-  return { ...run, lineA: random.pick([5, 10, 15, 20, 30].filter(fits)) };
+  const lines = RUNS.flatMap(run =>
+    [5, 8, 10, 12, 15, 20, 25, 30].map(lineA => ({ ...run, lineA })),
+  );
+  const perWire = (line: Givens) => ohmOf(line) * line.lineA;
+  return random.pick(lines.filter(line => isMultiple(perWire(line), 1) && perWire(line) <= 4));
 }
 
 function asking(line: Givens, wanted: string, effect: string, loadV?: number) {
@@ -50,7 +56,8 @@ function asking(line: Givens, wanted: string, effect: string, loadV?: number) {
   return {
     stem: `図の三相 3 線式の配線${length}で，抵抗負荷へ向かう各線に ${current} が流れている。${wanted}は。\n${runCondition(line)}`,
     figure: framed(threePhaseSketch({ ...runLabels(line), current, loadVolts })),
-    remember: '三相 3 線式は，電力損失が 3rI²，電圧降下が √3 rI。3 と √3 を取り違えない。',
+    remember:
+      '三相 3 線式は，電力損失が 3rI²，線間の電圧降下が √3 rI である。こう長は片道のまま使い，往復の 2 倍はしない。',
     explanationFigure: framed(threePhaseSketch({ ohms: ohms(ohmOf(line)), current, effect })),
     source: SOURCES.ohm,
   };

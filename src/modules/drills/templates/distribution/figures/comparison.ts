@@ -9,7 +9,8 @@ const [TOP, MIDDLE, BOTTOM] = [30, 84, 138];
 /** The same two loads on two wires and on three, each wire marked with its resistance or current. */
 export function comparisonSketch({ ohms, loadA }: { ohms?: string; loadA?: number }): Sketch {
   const line = (y: number, loads: number) => [
-    resistor([14, y], [104, y], loadA ? flowing(amps(loads * loadA)) : given(ohms)),
+    resistor([14, y], [104, y]),
+    caption([59, y - 17], loadA ? flowing(amps(loads * loadA)) : given(ohms)),
     terminal([14, y]),
   ];
   const title = (text: string) => caption([82, BOTTOM + 24], given(text));
@@ -17,14 +18,14 @@ export function comparisonSketch({ ohms, loadA }: { ohms?: string; loadA?: numbe
     [TOP, BOTTOM].map(y => [line(y, 2), wire([104, y], [146, y]), junction([104, y])]),
     load([104, TOP], [104, BOTTOM], given('A', 'left')),
     load([146, TOP], [146, BOTTOM], given('B', 'left')),
-    title('図 1　1φ2W'),
+    title('図 1（1φ2W）'),
   ];
   const threeWire = [
     [TOP, MIDDLE, BOTTOM].map(y => [line(y, y === MIDDLE ? 0 : 1), wire([104, y], [120, y])]),
     load([120, TOP], [120, MIDDLE], given('A')),
     load([120, MIDDLE], [120, BOTTOM], given('B')),
     junction([120, MIDDLE]),
-    title('図 2　1φ3W'),
+    title('図 2（1φ3W）'),
   ];
   return {
     body: join(twoWire, place([180, 0], threeWire)),

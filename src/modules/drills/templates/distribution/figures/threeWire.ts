@@ -135,7 +135,7 @@ export interface SwitchedLoad {
 
 /** Two switched heaters on each side of a metered neutral. */
 export function switchedLoadsSketch(sides: readonly (readonly SwitchedLoad[])[]): Sketch {
-  const [near, far] = [176, 276];
+  const [near, far] = [170, 268];
   const branch = ({ name, size }: SwitchedLoad, x: number, top: number, foot: number) => [
     openSwitch([x, top + 42], [x, top], given(name, 'left')),
     meter([x, top + 36], [x, foot], 'H', given(size)),
