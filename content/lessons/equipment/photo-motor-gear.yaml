@@ -56,7 +56,7 @@ quizzes:
     stem: 三相誘導電動機の回路の力率を改善するために，電動機と並列に接続する機器は。
     choices:
       - { image: pic_capacitor, correct: true, reason: μF の表示がある。進んだ電流を流して，電動機の遅れた電流を打ち消す。 }
-      - { image: pic_neon_transformer, reason: 形は似ているが，表示は kV で，ネオン管の点灯に使う。 }
+      - { image: pic_neon_transformer, reason: 表示は μF ではなく kV で，ネオン管の点灯に使う。 }
       - { image: pic_magnetic_starter, reason: 電動機と直列に入れて，運転・停止と過負荷保護に使う。 }
       - { image: pic_motor_breaker, reason: 電動機と直列に入れて，過電流を遮断するのに使う。 }
     point: 力率を改善するのは，低圧進相コンデンサである。

@@ -7,7 +7,7 @@ import { COLOUR_NAMES } from './types';
 import type { Colour, ColouredHookup, Lead, Mounted, Terminal } from './types';
 
 const TAG_Y = -121;
-const LANES = { first: 86, pitch: 29 };
+const LANES = { first: 83, pitch: 29 };
 
 const signOf = ({ side }: Terminal) => (side === 'left' ? -1 : 1);
 
@@ -50,7 +50,7 @@ export function rearView(devices: readonly Mounted[], { leads, jumpers }: Colour
   const drawnJumpers = jumpers.map(({ upper, lower, colour }) => {
     const [[x1, y1], [x2, y2]] = [holeOf(upper, 'lower'), holeOf(lower, 'upper')];
     const middle = (y1 + y2) / 2;
-    const bow = (x: number) => x - Math.sign(x) * 14;
+    const bow = (x: number) => x - (Math.sign(x) * (y2 - y1)) / 8;
     return insulated(`M${x1} ${y1}C${bow(x1)} ${middle} ${bow(x2)} ${middle} ${x2} ${y2}`, colour);
   });
 

@@ -4,7 +4,7 @@ import type { Random } from '../../../random';
 import { faultsOf } from './simulate';
 import type { Fault } from './simulate';
 
-export interface Judged {
+interface Judged {
   hookup: Hookup;
   faults: Fault[];
 }
@@ -107,5 +107,5 @@ export function hookupsOf(devices: readonly Mounted[], random: Random) {
     if (faults.length) wrong.set(String(faults[0]), { hookup, faults });
     else sound.push(hookup);
   }
-  return { key: random.pick([textbook(devices), ...sound]), wrong: [...wrong.values()] };
+  return { key: random.pick([...sound, textbook(devices)]), wrong: [...wrong.values()] };
 }

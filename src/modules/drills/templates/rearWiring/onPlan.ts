@@ -8,10 +8,13 @@ import { circled } from '../../../text';
 import { defineTemplate } from '../../template';
 import { rearDraft, SETS, SKILL, variantGiven, VARIANTS } from './draft';
 
-function mountedAs(device: Device): Mounted | undefined {
+function mountedAs(device: Device, gang: Device[]): Mounted | undefined {
   const { kind, group, lit = 'whenOn' } = device;
-  if (kind === 'pilot_lamp') return lit;
-  if (kind === 'receptacle' && !suffixesOf(device).length) return kind;
+  if (kind === 'pilot_lamp') {
+    const ofOwnSwitch = gang.every(one => one.group === group);
+    return lit === 'always' || ofOwnSwitch ? lit : undefined;
+  }
+  if (kind === 'receptacle' && !group && !suffixesOf(device).length) return kind;
   return group && (kind === 'switch' || kind === 'switch_locator_lamp') ? 'switch' : undefined;
 }
 
@@ -21,7 +24,8 @@ function setAt(plan: Plan, gang: string): Mounted[] | undefined {
   const feedsOnward = plan.runs.some(run => devices.some(({ id }) => id === run.from));
   if (feedsOnward || supplyAt(plan, gang).supply !== '1p100') return undefined;
   const tally = (set: (Mounted | undefined)[]) => [...set].sort().join();
-  return Object.values(SETS).find(set => tally(set) === tally(devices.map(mountedAs)));
+  const mounted = devices.map(device => mountedAs(device, devices));
+  return Object.values(SETS).find(set => tally(set) === tally(mounted));
 }
 
 /** Asks about a mounting box of the plan: `target`, or else what the printed callout marks. */
