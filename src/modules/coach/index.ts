@@ -1,0 +1,8 @@
+export * from './forecast';
+export { todaysGoal } from './goal';
+export type { Goal } from './goal';
+export type { Learner } from './learner';
+export * from './lists';
+export * from './mastery';
+export * from './memory';
+export * from './run';

@@ -1,0 +1,45 @@
+import { TOPICS } from '../bank';
+import type { TopicId } from '../bank';
+import type { Skill } from '../course';
+import { dayNumberOf } from './days';
+import { estimates, GUESS, marksToGain, overallChance } from './estimate';
+import type { Learner } from './learner';
+import { rankedBy } from './lists';
+import { unlearntMembers } from './members';
+import type { SkillMemory } from './memory';
+import { isDue } from './schedule';
+
+export type Stage = 'new' | 'learning' | 'learnt';
+
+const GAINS_SHOWN = 3;
+/** In days. No single day's answers reach it. */
+const LEARNT_STABILITY = 7;
+const LEARNT_CREDIT = 1.1;
+
+export const biggestGains = (learner: Learner) =>
+  rankedBy(estimates(learner), marksToGain)
+    .slice(0, GAINS_SHOWN)
+    .map(estimate => ({ skill: estimate.skill, marks: marksToGain(estimate) }));
+
+/** The share of each topic's marks that is known, so guessing alone gives 0. */
+export function masteryByTopic(learner: Learner): { topic: TopicId; percent?: number }[] {
+  const all = estimates(learner);
+  return TOPICS.map(topic => {
+    const own = all.filter(({ skill }) => skill.topic === topic);
+    if (!own.some(({ memory }) => memory)) return { topic };
+    const known = (overallChance(own) - GUESS) / (1 - GUESS);
+    return { topic, percent: Math.round(100 * Math.max(0, known)) };
+  });
+}
+
+export function stageOf(skill: Skill, memory: SkillMemory | undefined, now: Date): Stage {
+  if (!memory) return 'new';
+  const { card } = memory.schedule;
+  const isFamily = skill.kind === 'picture' || skill.kind === 'symbol';
+  const isLearnt =
+    card.dueDay - card.day >= LEARNT_STABILITY &&
+    !isDue(card, dayNumberOf(now)) &&
+    memory.evidence.credit >= LEARNT_CREDIT &&
+    !(isFamily && unlearntMembers(skill, memory.members).length);
+  return isLearnt ? 'learnt' : 'learning';
+}
