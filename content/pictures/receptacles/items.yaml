@@ -62,7 +62,7 @@ items:
     use: 台所の機器など 2 台を，接地ピンでも接地線でも接地できるようにつなぐのに用いる。
     look: 平行な穴 2 本とかまぼこ形の穴の差込口が横向きに二つと，ふたの中の金色のねじ
     clue: 差込口は二つで，かまぼこ形の穴（接地極）とねじ（接地端子）の両方がある。
-    lookAlikes: [pic_receptacle_eet, pic_receptacle_15a_250v_e, pic_receptacle_20a_125v_e, pic_receptacle_el]
+    lookAlikes: [pic_receptacle_eet, pic_receptacle_15a_250v_e, pic_receptacle_20a_125v_e, pic_receptacle_20a_250v_e]
 
   - id: pic_receptacle_20a_125v
     name: コンセント（20 A 125 V，接地なし）
