@@ -1,5 +1,7 @@
 import type { Figure, Table } from '../../../src/modules/course';
+import { solvedFor } from '../../../src/modules/drills/templates/theory/rearrange';
 import { wiresFigure } from '../../../src/modules/drills/templates/theory/wire/figure';
+import { resistanceEquation } from '../../../src/modules/drills/templates/theory/wire/resistivity';
 import { RESISTIVITY, roundWire } from '../../../src/modules/electrical/theory';
 import { num } from '../../../src/modules/text';
 
@@ -22,6 +24,13 @@ export const tables: Record<string, Table> = {
   metal_resistivities: {
     head: ['金属（20 ℃）', '抵抗率［Ω・mm²/m］'],
     rows: METALS.map(([name, resistivity]) => [name, `約 ${num(resistivity)}`]),
+  },
+  resistivity_formulas: {
+    head: ['求める量', '直径 D［mm］', '断面積 A［mm²］'],
+    rows: Object.entries({ R: 'Ω', ρ: 'Ω・m', L: 'm' }).map(([symbol, unit]) => [
+      `${symbol}［${unit}］`,
+      ...[true, false].map(round => solvedFor(symbol, resistanceEquation(round, 6))),
+    ]),
   },
   solid_wire_areas: {
     head: ['直径［mm］', '断面積［mm²］', '100 m の抵抗［Ω］'],

@@ -1,8 +1,7 @@
 import * as v from 'valibot';
 import { AC_ELEMENTS, BY_HAND, sineWave } from '../../../../electrical/theory';
 import { defineTemplate } from '../../../template';
-import { formulaChoices, numberChoices } from '../choices';
-import type { Formula } from '../choices';
+import { numberChoices } from '../choices';
 import { positive } from '../givens';
 import { KINDS } from '../schematic/net';
 import { comesTo, say } from '../wording';
@@ -57,7 +56,11 @@ const changedFrequency = defineTemplate({
         ? `${name}の電流は，${meaningOf(power)}。`
         : `電流が${meaningOf(power)}とした値である。`;
     const scaled = (power: number) => [(amps ?? 1) * (to / from) ** power, reason(power)] as const;
-    const times = (power: number): Formula => [`${fraction(power)} 倍`, reason(power)];
+    const times = (power: number) => ({
+      text: `${fraction(power)} 倍`,
+      reason: reason(power),
+      rank: scaled(power)[0],
+    });
     const wrong = SCALINGS.map(({ power }) => power).filter(power => power !== keyPower);
     const setUp = amps
       ? say`${from} Hz の交流電源で ${amps} A が流れる${name}を，同じ電圧の ${to} Hz の電源につないだときの電流［A］は。`
@@ -66,7 +69,7 @@ const changedFrequency = defineTemplate({
       stem: `${setUp}\nただし，${name}の抵抗分は無視できるものとする。`,
       ...(amps
         ? numberChoices(scaled(keyPower), wrong.map(scaled))
-        : formulaChoices(times(keyPower), wrong.map(times))),
+        : { key: times(keyPower), wrong: wrong.map(times) }),
       point: `${name}のリアクタンス ${REACTANCE_OF[element]} は，${meaningOf(-keyPower)}。`,
       working: [
         `周波数が ${fraction(1)} 倍になると，リアクタンスは ${fraction(-keyPower)} 倍。`,

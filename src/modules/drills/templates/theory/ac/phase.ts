@@ -58,7 +58,7 @@ const waveOfElement = defineTemplate({
       name: `${name}波形`,
       reason: load
         ? `負荷が${load}のときの波形である。`
-        : '抵抗，コイル，コンデンサのどれでも，180° はずれない。',
+        : '抵抗，コイル，コンデンサのどれでも，位相が 180° ずれることはない。',
     });
     const others = [...PHASES, OPPOSED].filter(one => one !== phase && one.lead % 90 === 0);
     return {

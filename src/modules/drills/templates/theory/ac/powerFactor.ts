@@ -16,25 +16,32 @@ import type { ParallelLoad, SeriesLoad } from './loads';
 
 /** A right triangle of voltages, currents or ohms: what its sides measure, and their lengths. */
 interface Sides {
-  of: string;
+  names: readonly [resistor: string, coil: string, whole: string];
   formula: string;
   resistor: number;
   coil: number;
   whole: number;
 }
 
-function fromSides(factor: number, { of, formula, resistor, coil, whole }: Sides, steps: string[]) {
+const sidesOf = (what: string) => [`抵抗の${what}`, `コイルの${what}`, `全体の${what}`] as const;
+
+function fromSides(
+  factor: number,
+  { names, formula, resistor, coil, whole }: Sides,
+  steps: string[],
+) {
+  const [base, height, slope] = names;
   const percent = 100 * factor;
   return {
     ...percentChoices(
-      [factor, `抵抗の${of}を，全体の${of}で割った値である。`],
+      [factor, `${base}を，${slope}で割った値である。`],
       [
-        [coil / whole, `コイルの${of}を全体の${of}で割っている。これは sinθ である。`],
-        [resistor / (resistor + coil), `抵抗とコイルの${of}をそのまま足して，分母にしている。`],
-        [coil / resistor, `コイルの${of}を抵抗の${of}で割っている。これは tanθ である。`],
-        [resistor / coil, `抵抗の${of}を，全体でなくコイルの${of}で割っている。`],
+        [coil / whole, `${height}を${slope}で割っている。これは sinθ である。`],
+        [resistor / (resistor + coil), `${base}と${height}をそのまま足して，分母にしている。`],
+        [coil / resistor, `${height}を${base}で割っている。これは tanθ である。`],
+        [resistor / coil, `${base}を，${slope}でなく${height}で割っている。`],
         [1, 'コイルがなく，抵抗だけのときの力率である。'],
-        [whole / (resistor + coil), `全体の${of}を，2 つの${of}の単純な和で割っている。`],
+        [whole / (resistor + coil), `${slope}を，${base}と${height}の単純な和で割っている。`],
       ],
     ),
     working: [
@@ -55,7 +62,13 @@ function askByOhms(load: SeriesLoad): Draft {
     point: '直列回路の力率は，インピーダンス Z のうち抵抗 R が占める割合である。',
     ...fromSides(
       find('powerFactor'),
-      { of: 'オーム値', formula: '{R}/{Z}', resistor, coil, whole },
+      {
+        names: ['抵抗', 'リアクタンス', 'インピーダンス'],
+        formula: '{R}/{Z}',
+        resistor,
+        coil,
+        whole,
+      },
       [impedanceStep(resistor, coil, whole)],
     ),
     explanationFigure: ohmsTriangle(),
@@ -71,7 +84,7 @@ function askByVolts(load: SeriesLoad): Draft {
     point: '直列回路の力率は，電源の電圧のうち抵抗に加わる電圧の割合である。',
     ...fromSides(
       find('powerFactor'),
-      { of: '電圧', formula: '{V_{R}}/{V}', resistor, coil, whole },
+      { names: sidesOf('電圧'), formula: '{V_{R}}/{V}', resistor, coil, whole },
       ['直列では電流が共通なので，電圧の比が R と Z の比になる。'],
     ),
     explanationFigure: solved.voltsTriangle(),
@@ -87,7 +100,7 @@ function askByAmps(load: ParallelLoad): Draft {
     point: '並列回路の力率は，全体の電流のうち抵抗に流れる電流の割合である。',
     ...fromSides(
       find('powerFactor'),
-      { of: '電流', formula: '{I_{R}}/{I}', resistor, coil, whole },
+      { names: sidesOf('電流'), formula: '{I_{R}}/{I}', resistor, coil, whole },
       [
         say`電力を消費するのは，抵抗に流れる ${resistor} A だけである。`,
         say`コイルの電流は位相が 90° 遅れるので，全体は √{${resistor}²+${coil}²} = ${whole} A になっている。`,

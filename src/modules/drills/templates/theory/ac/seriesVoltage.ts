@@ -34,6 +34,7 @@ function askPartVoltage(load: SeriesLoad, ofResistor: boolean): Draft {
         [volts - other.across, `電源の電圧から${other.name}の電圧を，そのまま引いている。`],
         [volts, `電源の電圧がすべて${own.name}に加わるとしている。`],
         [(volts * own.ohms) / (resistance + reactance), ADDED],
+        [(volts * impedance) / own.ohms, `${own.name}とインピーダンスの比を，逆にして掛けている。`],
         [volts / 2, '電源の電圧が半分ずつに分かれるとしている。'],
         [volts * (own.ohms / impedance) ** 2, '電圧が，R と X の 2 乗の比に分かれるとしている。'],
       ],

@@ -1,4 +1,5 @@
 import * as v from 'valibot';
+import { inSeries } from '../../../../electrical/theory';
 import type { Random } from '../../../../random';
 import type { Draft } from '../../../draft';
 import type { Outcome } from '../../../numeric';
@@ -78,6 +79,19 @@ function trace(givens: Circuit, arrowed = false) {
       [fork.amps / 2, '抵抗が違うのに，電流が半分ずつに分かれるとした値である。'],
     ]),
     [volts / target, say`${volts} V がすべて ${target} Ω に加わるとした値である。`],
+    [solved.totalAmps, '電源から流れ出る電流の全部を使った値である。'],
+    ...(forks.length
+      ? []
+      : [
+          [
+            volts / (ohms - target),
+            say`${target} Ω 自身を，合成抵抗に入れ忘れた値である。`,
+          ] as const,
+        ]),
+    [
+      volts / inSeries(resistorsOf(net).map(one => one.ohms)),
+      'すべての抵抗を 1 本の直列回路とした値である。',
+    ],
     ...miscombined(live).map(([wrong, why]): Outcome => [(amps * ohms) / wrong, why]),
   ];
   const steps = [
@@ -105,7 +119,7 @@ function askCurrent(givens: Circuit): Draft {
     stem: say`図の直流回路で，${target} Ω の抵抗を流れる電流 I［A］は。`,
     ...numberChoices(
       [amps, say`${target} Ω には ${amps * target} V が加わり，${amps} A が流れる。`],
-      wrongAmps,
+      [...wrongAmps, [amps * target, 'この抵抗の両端の電圧［V］の値である。']],
     ),
     point: '抵抗をまとめて大もとの電流を出し，求める抵抗までたどる。',
     working: steps,

@@ -25,6 +25,7 @@ const rollCircuit = (random: Random) =>
     },
     ({ metered, beside, main, amps }) =>
       new Set([metered, beside, main]).size === 3 &&
+      main * (metered + beside) !== metered * beside &&
       Number.isInteger((amps * metered) / beside) &&
       amps * (metered + main + (main * metered) / beside) <= 240,
   );

@@ -85,8 +85,8 @@ const amongFormulas = defineTemplate({
       written(formulaFor(asked, left)),
       `${LAW_WITHOUT[left]} のとおりで，成り立つ。`,
     ];
-    const wrong = (left: DcQuantity) =>
-      startingAt(first, corruptions(formulaFor(asked, left)))
+    const wrong = (left: DcQuantity, offset = 0) =>
+      startingAt(first + offset, corruptions(formulaFor(asked, left)))
         .slice(0, 1)
         .map((one): Formula => [
           written(one.formula),

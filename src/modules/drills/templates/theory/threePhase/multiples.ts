@@ -7,10 +7,10 @@ export const ROOT_3 = Math.sqrt(3);
 
 const NUMERALS = [
   ['', 1],
+  ['√{3}', ROOT_3],
   ['2', 2],
   ['3', 3],
   ['4', 4],
-  ['√{3}', ROOT_3],
 ] as const;
 
 /** With three equal resistors R on a line voltage E, every reading is a multiple of one of these. */

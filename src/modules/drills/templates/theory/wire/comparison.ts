@@ -132,6 +132,8 @@ const equalLength = defineTemplate({
           [lengthA, '同じ長さでは，太い B のほうが抵抗は小さい。'],
           [length - lengthA, 'A より長くなる分だけの値である。'],
           [length * sizes, '太さの比を 1 回多く掛けている。'],
+          [length + lengthA, '求めた長さに，A の長さまで足している。'],
+          [length * areas, '断面積の比を，さらに 2 乗している。'],
           [lengthA / areas, '太いほど抵抗が大きいと考えて，短くしている。'],
         ],
       ),
@@ -155,11 +157,13 @@ function askEqualSize(a: SizedWire, lengthB: number): Draft {
         ? [sizeA * areas, say`断面積でなく，直径を ${areas} 倍にしている。`]
         : [sizeA * Math.sqrt(areas), '直径の倍率を，断面積に掛けている。'],
       [sizeA / sizes, '長いほど細くしている。これでは抵抗がさらに増える。'],
+      [sizeA + size, `求めた${name}に，A の${name}まで足している。`],
+      [sizeA / areas, '長さの倍率で，太さを割っている。'],
       [sizeA, '同じ太さでは，長い B のほうが抵抗は大きい。'],
-      by === 'diameter'
-        ? [size * 2, '求めた直径を半径と取り違えて，さらに 2 倍している。']
-        : [sizeA * areas ** 2, '長さの比を 2 乗している。'],
+      by === 'diameter' && [size * 2, '求めた直径を半径と取り違えて，さらに 2 倍している。'],
+      [sizeA * areas ** 2, '長さの比を 2 乗している。'],
     ],
+    value => roundTo(value, by === 'diameter' ? 1 : 2),
   );
   const printed = (option: typeof key) => ({ ...option, text: sizeDigits(by, option.rank) });
   return {

@@ -33,9 +33,16 @@ export const nearestWire = defineTemplate({
   skill: 'wire-resistance-ratio',
   givens: v.object({ diameter: positive, length: positive, among: v.array(sizedWire) }),
   roll(random) {
-    const [diameter, length] = [random.pick(DIAMETERS), random.pick([20, 30, 40, 60])];
+    const [diameter, length] = [random.pick(DIAMETERS), random.pick([20, 40, 60, 80])];
     const given: SizedWire = { by: 'diameter', size: diameter, length };
-    const twin: SizedWire = { by: 'area', size: AREAS[DIAMETERS.indexOf(diameter)] ?? 0, length };
+    const twins = AREAS.flatMap(size =>
+      [0.25, 0.5, 1, 1, 1.5, 4].map((times): SizedWire => ({
+        by: 'area',
+        size,
+        length: length * times,
+      })),
+    );
+    const twin = random.pick(twins.filter(wire => factorBetween(wire, given) < NEAR));
     const unlike = (by: SizedWire['by'], size: number) =>
       until(
         () => ({ by, size, length: length * random.pick([0.5, 1, 1, 2]) }),

@@ -19,6 +19,11 @@ const UNITS = {
   millimetres: { rho: 'Ω・mm²/m', size: 'mm', tens: 0 },
 };
 
+export const resistanceEquation = (round: boolean, tens: number) =>
+  round
+    ? { left: ['π', 'D²', 'R'], right: ['4', 'ρ', 'L'], tens }
+    : { left: ['A', 'R'], right: ['ρ', 'L'], tens };
+
 function flawsOf(round: boolean, tens: number, unknown: string): (Flaw | false)[] {
   const section = round ? ['π', 'D²', '4'] : ['A'];
   return [
@@ -68,9 +73,7 @@ const formula = defineTemplate({
     const givens = namesOf(named)
       .filter(one => one !== asked)
       .map(one => named[one]);
-    const equation = round
-      ? { left: ['π', 'D²', 'R'], right: ['4', 'ρ', 'L'], tens }
-      : { left: ['A', 'R'], right: ['ρ', 'L'], tens };
+    const equation = resistanceEquation(round, tens);
     const unknown = SYMBOLS[asked];
     const area = round ? '{πD²}/{4}' : 'A';
     const reason = `抵抗 = 抵抗率×長さ÷断面積の関係を，単位をそろえて ${unknown} について解いた式である。`;
