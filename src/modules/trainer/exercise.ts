@@ -92,7 +92,8 @@ function missingWires({ layout, linkedWith }: Board, role?: Role) {
         const [from, to] = first(leastBy(pairs, ([a, b]) => Math.hypot(a.x - b.x, a.y - b.y)));
         return { name: netName(net), from, to };
       });
-    });
+    })
+    .sort((a, b) => a.to.y - b.to.y);
 }
 
 function progressOf({ circuit, joins, stepsDone }: Exercise) {

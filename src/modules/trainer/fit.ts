@@ -1,4 +1,4 @@
-import { conductorTotal, terminalId, unique, wiringsOf } from '../wiring';
+import { conductorTotal, unique, wiringsOf } from '../wiring';
 import type { Circuit, DeviceType, Terminal, Wiring } from '../wiring';
 
 export type Join = readonly [Terminal, Terminal];
@@ -27,8 +27,8 @@ function traded({ circuit, nets }: Wiring, trades: Trades): Wiring {
   return { circuit, nets: nets.map(net => ({ ...net, terminals: net.terminals.map(moved) })) };
 }
 
-export const netAt = ({ nets }: Wiring, terminal: Terminal) =>
-  nets.find(net => net.terminals.some(one => terminalId(one) === terminalId(terminal)));
+export const netAt = ({ nets }: Wiring, { device, pole }: Terminal) =>
+  nets.find(net => net.terminals.some(one => one.device === device && one.pole === pole));
 
 function search(wiring: Wiring, joins: Join[], open: number[], trades: Trades): Wiring | undefined {
   const tried = traded(wiring, trades);

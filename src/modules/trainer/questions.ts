@@ -5,7 +5,7 @@ import { drawnDraft, KINDS, rollProblem } from '../drills/templates/wiring';
 import type { Random } from '../random';
 import type { Level } from './levels';
 
-const THROWS_PER_QUESTION = 20;
+const THROWS_PER_QUESTION = 40;
 
 /** Up to `count` different questions on the level's circuits, taking the five kinds in turn. */
 export function trainerQuestions(level: Level, count: number, random: Random): Question[] {

@@ -63,13 +63,14 @@ export const netNames = (nets: readonly Net[]) => counted(nets.map(netName), n =
 export const sizeFigure = (size: WireSize) => size.replace(/mm2?$/, '');
 
 /** 2.0×1＋1.6×3 */
-export const jointWires = ({ runs }: Joint) =>
+export const wiresName = (sizes: readonly WireSize[]) =>
   [...WIRE_SIZES]
     .reverse()
-    .map(size => ({ size, count: runs.filter(run => run.size === size).length }))
-    .filter(({ count }) => count)
-    .map(({ size, count }) => `${sizeFigure(size)}×${count}`)
+    .filter(size => sizes.includes(size))
+    .map(size => `${sizeFigure(size)}×${sizes.filter(one => one === size).length}`)
     .join('＋');
+
+export const jointWires = ({ runs }: Joint) => wiresName(runs.map(({ size }) => size));
 
 /** 中, 刻印○ or 3 本用 */
 export function partName(ask: BoxAsk, { runs }: Joint): string {

@@ -14,11 +14,11 @@ const WAYS: Partial<Record<Member['type'], string>> = { switch3way: '3路', swit
 const isRound = ({ member, terminals }: PlacedDevice) =>
   !isSwitch(member) && terminals.some(({ isFar }) => isFar);
 
-function blades({ member, terminals }: PlacedDevice, flipped: boolean): string[] {
+function blades({ member, terminals, outwards }: PlacedDevice, flipped: boolean): string[] {
   const poles = (names: string[]) =>
     terminals.filter(({ pole }) => names.includes(pole)).map(({ at }) => at);
   const closed = bridgedPoles(member.type, flipped).map(poles);
-  const open = poles(['a', 'b']).map(([x, y], at): Point => [x, y - at * 13]);
+  const open = poles(['a', 'b']).map(([x, y], at): Point => [x + at * 8 * outwards, y - at * 14]);
   return (closed.length ? closed : [open]).map(trace);
 }
 
@@ -58,12 +58,18 @@ function wrapped(name: string): string[] {
 export function deviceWords(device: PlacedDevice): Svg[] {
   const { member, terminals, centre, outwards } = device;
   const lowest = Math.max(...terminals.map(({ at }) => at[1]));
-  const nameY = Math.max(lowest + 14, isRound(device) ? centre[1] + RADIUS + 9 : 0);
+  const nameY = Math.max(
+    lowest + (isSwitch(member) ? 14 : 16),
+    isRound(device) ? centre[1] + RADIUS + 9 : 0,
+  );
   const inside = isPilot(member) ? 'PL' : isRound(device) && member.group;
   const marks = terminals.flatMap(({ pole, at: [x, y], isFar }) => {
     const mark = pole === 'N' && member.type !== 'onwardFeed' ? 'W' : pole;
     if (!(member.type === 'onwardFeed' ? /[NLE]/ : /[\dWE]/).test(mark)) return [];
-    return word(isFar ? [x + 11 * outwards, y] : [x + 4 * outwards, y - 12], mark);
+    return word(
+      isFar ? [x + 11 * outwards, y] : [x + (mark === 'W' ? 8 : 0) * outwards, y - 13],
+      mark,
+    );
   });
   return [
     ...wrapped(nameOf(member)).map((line, at) =>

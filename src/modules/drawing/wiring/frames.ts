@@ -23,7 +23,7 @@ export const PAD = 11;
 export const SUPPLY_Y = 28;
 
 const LANE = 12;
-const PITCH = { least: 12, most: 22, forThumbs: 48 };
+const PITCH = { least: 12, most: 22 };
 const MARGIN = 12;
 const WIDEST_BUNDLE = 66;
 const FAN_SLOPE = 0.7;
@@ -79,9 +79,7 @@ export function framesOf(hubs: Hub[], roomy: boolean) {
     const options = Array.from({ length: spare + 1 }, (_, shift) => {
       const trackX = (track: number) => start + (shift + track) * pitch;
       const below = tracksAt(hub, 'top').map(({ track }) => trackX(track));
-      const apart = below.map(
-        (__, at) => (left + right + (2 * at + 1 - below.length) * PITCH.forThumbs) / 2,
-      );
+      const apart = below.map((__, at) => left + MARGIN + (3 * at + 3 - below.length) * PITCH.most);
       const feed = above.length
         ? bundleBetween(above, below, pitch)
         : { lanes: roomy ? apart : below, fanOut: 0, fanIn: 0, cost: 0 };

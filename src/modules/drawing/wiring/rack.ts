@@ -1,7 +1,7 @@
 import { neighbours, terminalId, unique } from '../../wiring';
 import type { DeviceType, Member, Net, Terminal, Wiring } from '../../wiring';
 import type { Point } from '../svg';
-import { FAR, NEAR, ROW } from './metrics';
+import { COLUMN, FAR, NEAR, ROW } from './metrics';
 
 // A rack is the devices of one place, stacked like the rungs of a ladder. Its x runs outwards from
 // the side of the box. Like terminals share a rail, so most jumpers are straight.
@@ -48,7 +48,7 @@ const FAR_POLES: Record<DeviceType, string> = {
   onwardFeed: '',
 };
 
-const LANE = 8;
+const LANE = 9;
 
 function inOrder(members: Member[]): Member[] {
   const types = Object.keys(FAR_POLES);
@@ -104,33 +104,35 @@ export const leadOf = ({ x, y, row }: Pin): Point[] => [
   [x, row],
 ];
 
+/** A jumper that cannot run straight along its rail takes a lane of its own beside it. */
 function jumpersOf(pins: Pin[]): Wire[] {
-  const lanes = { inner: NEAR, outer: FAR };
-  const laneBeside = ({ x }: Pin) => (x === FAR ? (lanes.outer += LANE) : (lanes.inner -= LANE));
-  const wire = (from: Pin, to: Pin, ...via: Point[]): Wire => ({
-    net: from.net,
-    ends: [terminalId(from), terminalId(to)],
-    points: [[from.x, from.y], ...via, [to.x, to.y]],
-  });
-
-  function alongRail([from, to]: [Pin, Pin]): Wire {
-    if (!pins.some(({ x, y }) => x === from.x && y > from.y && y < to.y)) return wire(from, to);
-    const lane = laneBeside(from);
-    return wire(from, to, [lane, from.y + LANE], [lane, to.y - LANE]);
-  }
-  function acrossRails(far: Pin, near: Pin): Wire {
-    const lane = laneBeside(near);
-    const bend = near.y + Math.sign(far.row - near.y) * LANE;
-    return wire(far, near, [FAR, far.row], [lane, far.row], [lane, bend]);
-  }
-
-  return unique(pins.map(pin => pin.net)).flatMap(net => {
+  const pairs = unique(pins.map(pin => pin.net)).flatMap(net => {
     const on = (rail: number) => pins.filter(pin => pin.net === net && pin.x === rail);
-    const [[far], [near]] = [on(FAR), on(NEAR)];
-    return [
-      ...[FAR, NEAR].flatMap(rail => neighbours(on(rail)).map(alongRail)),
-      ...(far && near ? [acrossRails(far, near)] : []),
-    ];
+    const across = [...on(FAR).slice(0, 1), ...on(NEAR).slice(0, 1)];
+    return [on(FAR), on(NEAR), across].flatMap(neighbours);
+  });
+  const bent = pairs.filter(
+    ([from, to]) =>
+      from.x !== to.x || pins.some(({ x, y }) => x === to.x && y > from.y && y < to.y),
+  );
+
+  function detour(pair: [Pin, Pin]): Point[] {
+    const [from, to] = pair;
+    const beside = bent.filter(([, other]) => other.x === to.x);
+    const room = to.x === FAR ? COLUMN - 2 - FAR : NEAR;
+    const offset = (beside.indexOf(pair) + 1) * Math.min(LANE, Math.floor(room / beside.length));
+    const lane = to.x === FAR ? FAR + offset : NEAR - offset;
+    const y = from.x === to.x ? from.y + LANE : from.row;
+    const lead = from.x === to.x ? [] : leadOf(from);
+    return [...lead, [lane, y], [lane, to.y + Math.sign(y - to.y) * LANE]];
+  }
+  return pairs.map(pair => {
+    const [from, to] = pair;
+    return {
+      net: from.net,
+      ends: [terminalId(from), terminalId(to)],
+      points: [[from.x, from.y], ...(bent.includes(pair) ? detour(pair) : []), [to.x, to.y]],
+    };
   });
 }
 

@@ -16,19 +16,15 @@ export function problemAt(ask: Ask, spot: Spot): Problem | undefined {
   return 'box' in spot ? { ask, ...spot } : undefined;
 }
 
-/** A fair problem on a fresh circuit, the more interesting the likelier. */
+/** A fair problem on a fresh circuit. A dull circuit often gives none. */
 export function rollProblem(ask: Ask, recipe: Recipe, random: Random): Problem | undefined {
   const circuit = generateCircuit(recipe, random);
   const spots: Spot[] = [
     ...circuit.boxes.map(box => ({ circuit, box })),
     ...circuit.runs.map(({ from, to }): Spot => ({ circuit, run: [from, to] })),
   ];
-  return spots
-    .flatMap(spot => problemAt(ask, spot) ?? [])
-    .map(problem => ({ problem, interest: interestOf(problem) }))
-    .filter(({ interest }) => interest > 0)
-    .map(({ problem, interest }) => ({ problem, lot: random.fraction() ** (1 / interest) }))
-    .sort((a, b) => b.lot - a.lot)[0]?.problem;
+  const problems = spots.flatMap(spot => problemAt(ask, spot) ?? []);
+  return random.shuffle(problems).find(problem => random.chance(interestOf(problem)));
 }
 
 /** About as hard as the corner of a plan that a real question asks about. */

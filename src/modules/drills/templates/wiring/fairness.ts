@@ -42,7 +42,7 @@ export function fairWiring(problem: Problem): Wiring | undefined {
 }
 
 /** By the number of conductors. Most runs hold two, so few of those are asked. */
-const RUN_INTEREST: Record<number, number> = { 2: 0.06, 3: 0.45, 4: 1, 5: 1, 6: 0.5 };
+const RUN_INTEREST: Record<number, number> = { 2: 0.025, 3: 0.35, 4: 1, 5: 1, 6: 0.5 };
 
 /** From 0 to 1: how readily a drill should ask it. */
 export function interestOf(problem: Problem): number {

@@ -58,7 +58,7 @@ function outcomes(ask: BoxAsk, joints: Joint[], slips: Slip[]): PartSet[] {
 
 /**
  * Three wrong sets. If each were one slip from the key, the key would be the set most like the
- * others, so some hold two slips, and chance says how central and how large the key is to look.
+ * others, so some hold two slips, and chance says how typical the key is to look, in kind and number.
  */
 export function wrongSets(ask: BoxAsk, joints: Joint[], slips: Slip[], random: Random): PartSet[] {
   const key = partSet(ask, joints, []);
@@ -67,16 +67,17 @@ export function wrongSets(ask: BoxAsk, joints: Joint[], slips: Slip[], random: R
     .shuffle(outcomes(ask, joints, slips))
     .sort((a, b) => farFetched(a) - farFetched(b))
     .slice(0, POOL);
-  const [centrality, size] = [random.int(0, 3), random.int(0, 3)];
+  const [centrality, middling] = [random.int(0, 3), random.int(0, 3)];
 
   const trials = Array.from({ length: TRIALS }, () => random.sample(pool, 3));
   return first(
     leastBy(trials, wrong => {
       const all = [key, ...wrong];
       const spreads = all.map(set => sum(all.map(other => distance(set, other))));
+      const totals = all.map(({ parts }) => parts.length);
       return (
         Math.abs(standing(spreads) - centrality) +
-        Math.abs(standing(all.map(({ parts }) => parts.length)) - size) / 2 +
+        Math.abs(standing(totals.map(total => Math.abs(4 * total - sum(totals)))) - middling) +
         sum(wrong.map(farFetched)) / 3
       );
     }),
