@@ -1,0 +1,5 @@
+export * from './boards';
+export * from './building';
+export * from './define';
+export * from './devices';
+export { chain, fromBoard, home, run } from './runs';
