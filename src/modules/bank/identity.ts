@@ -3,12 +3,11 @@ import type { Question } from './types';
 
 const GENERATED = 'g/';
 
-/** The same for two questions that ask the same thing, whatever their order or callout number. */
-export function fingerprint({ stem, stemImage, plan, choices }: Question): string {
-  const faces = choices.map(choice => `${choice.text}${choice.image ?? ''}`).sort();
-  return hash(
-    JSON.stringify([stem.replace(/[①-⑳]/g, ''), stemImage, plan?.sheet, plan?.focus, faces]),
-  );
+/** The same for two questions that ask the same thing, whatever their wrong choices or callout. */
+export function fingerprint({ stem, stemImage, plan, choices, correct }: Question): string {
+  const key = choices.find(choice => choice.label === correct);
+  const asked = [stem.replace(/[①-⑳]/g, ''), stemImage, plan?.sheet, plan?.focus];
+  return hash(JSON.stringify([...asked, key?.text, key?.image]));
 }
 
 /**

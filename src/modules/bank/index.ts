@@ -1,4 +1,6 @@
 export * from './identity';
 export * from './question';
+export { questionShape } from './shapes';
+export * from './source';
 export * from './types';
 export * from './validate';

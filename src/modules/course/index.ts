@@ -1,2 +1,3 @@
+export * from './note';
 export * from './slots';
 export * from './types';

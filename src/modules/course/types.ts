@@ -115,10 +115,16 @@ export interface Lesson {
   items: string[];
 }
 
+export interface Glossary {
+  readings: Record<string, string>;
+  tradeNames: Record<string, string[]>;
+}
+
 /** Everything that is taught beside the three exams. */
 export interface Course {
   lessons: Lesson[];
   items: Item[];
   plans: Plan[];
   sheets: PlanSheet[];
+  glossary: Glossary;
 }

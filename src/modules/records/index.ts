@@ -1,0 +1,5 @@
+export * from './actions';
+export * from './progress';
+export * from './repository';
+export * from './store';
+export * from './types';

@@ -1,0 +1,1 @@
+export { expoFile as deviceFile } from './expoFile';
