@@ -1,11 +1,11 @@
 import { renderAsync } from '@resvg/resvg-js';
-import { createHash } from 'node:crypto';
 import { existsSync } from 'node:fs';
 import { mkdir, readFile, writeFile } from 'node:fs/promises';
 import sharp from 'sharp';
 import { LETTERING, PAPER, PICTURE_GROUND, viewOf } from '../../src/modules/drawing';
 import type { Svg } from '../../src/modules/drawing';
 import { fromRoot } from '../paths';
+import { digest } from './digest';
 import { JAPANESE_FONTS } from './fonts';
 
 const CACHE = fromRoot('node_modules/.cache/tsuden');
@@ -26,7 +26,7 @@ async function draw(svg: Svg, width: number, colours: number): Promise<Buffer> {
     fitTo: { mode: 'width', value: width },
     font: {
       loadSystemFonts: false,
-      fontFiles: Object.values(JAPANESE_FONTS),
+      fontFiles: svg.includes('<text') ? Object.values(JAPANESE_FONTS) : [],
       defaultFontFamily: 'BIZ UDPGothic',
     },
   });
@@ -36,17 +36,28 @@ async function draw(svg: Svg, width: number, colours: number): Promise<Buffer> {
     .toBuffer();
 }
 
-/** An opaque PNG, `width` pixels wide if that is given. Drawn once, then read from a cache. */
-export async function toPng(svg: Svg, width?: number): Promise<Buffer> {
+/** A drawing to be made into a PNG, `width` pixels wide if that is given. */
+export interface Print {
+  svg: Svg;
+  width?: number;
+}
+
+function settingsOf({ svg, width }: Print) {
   const view = viewOf(svg);
   const { scale, colours } = svg.includes(PICTURE_GROUND) ? ILLUSTRATION : LINE_ART;
   const widest = LONGEST_SIDE * Math.min(1, view.width / view.height);
-  const pixels = Math.floor(Math.min(width ?? view.width * scale, widest));
-  const name = createHash('sha1').update(`${pixels} ${colours} ${svg}`).digest('hex');
-  const cached = `${CACHE}/${name}.png`;
+  return [svg, Math.floor(Math.min(width ?? view.width * scale, widest)), colours] as const;
+}
+
+export const recipeOf = (print: Print) => settingsOf(print).join(' ');
+
+/** An opaque PNG. It is drawn once, then read from a cache. */
+export async function toPng(svg: Svg, width?: number): Promise<Buffer> {
+  const print = { svg, width };
+  const cached = `${CACHE}/${digest(recipeOf(print))}.png`;
   if (existsSync(cached)) return readFile(cached);
 
-  const png = await draw(svg, pixels, colours);
+  const png = await draw(...settingsOf(print));
   await mkdir(CACHE, { recursive: true });
   await writeFile(cached, png);
   return png;

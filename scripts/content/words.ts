@@ -1,6 +1,5 @@
 import { imagesOf, isDrawing } from '../../src/modules/bank';
 import type { Question } from '../../src/modules/bank';
-import type { Note } from '../../src/modules/course';
 
 const present = (texts: (string | undefined)[]) => texts.filter(text => !!text) as string[];
 
@@ -17,14 +16,3 @@ export const wordsOfQuestion = ({ stem, choices, explanation, source }: Question
 
 export const letteringOfQuestion = (question: Question) =>
   imagesOf(question).filter(isDrawing).map(letteringOf);
-
-export const wordsOfNote = ({ rule, tables, why, example, trap, source }: Note) =>
-  present([
-    rule,
-    ...tables.flatMap(({ head, rows }) => [head, ...rows].map(row => row.join(' | '))),
-    why,
-    example.text,
-    ...example.working,
-    trap,
-    source,
-  ]);

@@ -1,6 +1,7 @@
+import { wordsOfNote } from '../../../src/modules/course';
 import type { Item, Skill } from '../../../src/modules/course';
 import type { Content } from '../load';
-import { letteringOf, wordsOfNote } from '../words';
+import { letteringOf } from '../words';
 import { drillFaults } from './drills';
 import { broken, glyphFaults, proseFaults } from './rules';
 

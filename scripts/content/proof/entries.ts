@@ -1,9 +1,10 @@
 import type { Question } from '../../../src/modules/bank';
+import { wordsOfNote } from '../../../src/modules/course';
 import type { Item, Note } from '../../../src/modules/course';
 import { createRandom } from '../../../src/modules/random';
 import { plainText } from '../../../src/modules/text';
 import type { Content } from '../load';
-import { wordsOfNote, wordsOfQuestion } from '../words';
+import { wordsOfQuestion } from '../words';
 
 export type Entry = { id: string; skill: string } & (
   | { kind: 'question' | 'drill'; question: Question }

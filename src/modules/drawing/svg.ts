@@ -12,7 +12,7 @@ export const PAPER = '#FFFFFF';
 export const STRESS = '#C0261C';
 export const HINT = '#005BC2';
 
-const CAMEL_CASED = /^(viewBox|gradient|preserve|spread|std|clipPathUnits|pattern)/;
+const CAMEL_CASED = /^(viewBox|gradient|preserve|spread|std|pattern)|Units$/;
 
 const tidy = (value: string | number) =>
   typeof value === 'number' ? String(Math.round(value * 100) / 100) : value;
