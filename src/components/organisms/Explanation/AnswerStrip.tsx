@@ -1,0 +1,48 @@
+import { StyleSheet, View } from 'react-native';
+import { useWording } from '../../../config';
+import { plainText } from '../../../modules/text';
+import { layout, space } from '../../../theme';
+import { Panel, Words } from '../../atoms';
+import { LabelBadge } from '../../molecules';
+import type { Judged } from './judged';
+
+/** The chosen and the correct choice at a glance. Each is in full on the page behind. */
+export function AnswerStrip({ choices }: { choices: Judged[] }) {
+  const wording = useWording().explanation;
+  return (
+    <View style={styles.strip}>
+      {choices
+        .filter(({ state }) => state !== 'open')
+        .map(({ shownAs, state, isChosen, name, text }) => (
+          <Panel
+            key={shownAs}
+            accessible
+            tone={state === 'correct' ? 'correct' : 'wrong'}
+            style={styles.cell}
+          >
+            <LabelBadge label={shownAs} state={state} />
+            <View style={layout.fill}>
+              <Words kind="caption" ink="secondary">
+                {isChosen ? wording.yourAnswer : wording.correctAnswer}
+              </Words>
+              <Words bold numberOfLines={1}>
+                {name ?? plainText(text)}
+              </Words>
+            </View>
+          </Panel>
+        ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  strip: { flexDirection: 'row', gap: space.s, flexGrow: 1, flexBasis: 140 },
+  cell: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.s,
+    paddingVertical: space.xs,
+    paddingHorizontal: space.s,
+  },
+});

@@ -1,0 +1,5 @@
+export * from './Frame';
+export * from './ListPage';
+export * from './QuestionListPage';
+export * from './ScrollPage';
+export * from './TroublePage';
