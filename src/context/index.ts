@@ -1,0 +1,3 @@
+export * from './AppearanceProvider';
+export * from './NoticeContext';
+export * from './ServicesContext';

@@ -1,0 +1,89 @@
+import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useMemo } from 'react';
+import type { ReactNode } from 'react';
+import { useReducedMotion } from 'react-native-reanimated';
+import { TapShield } from '../components/atoms';
+import { BookEntry } from '../screens/BookEntry';
+import { ChooseStudy } from '../screens/ChooseStudy';
+import { DrawWiring } from '../screens/DrawWiring';
+import { ExamDate } from '../screens/ExamDate';
+import { ExamStart } from '../screens/ExamStart';
+import { Figure } from '../screens/Figure';
+import { Learn } from '../screens/Learn';
+import { Licences } from '../screens/Licences';
+import { Note } from '../screens/Note';
+import { PastResults } from '../screens/PastResults';
+import { PictureBook } from '../screens/PictureBook';
+import { Plan } from '../screens/Plan';
+import { PlanNotes } from '../screens/PlanNotes';
+import { Question } from '../screens/Question';
+import { QuestionDetail } from '../screens/QuestionDetail';
+import { Result } from '../screens/Result';
+import { Search } from '../screens/Search';
+import { Settings } from '../screens/Settings';
+import { Sitting } from '../screens/Sitting';
+import { Summary } from '../screens/Summary';
+import { Trainer } from '../screens/Trainer';
+import { WiringSteps } from '../screens/WiringSteps';
+import { useTheme } from '../theme';
+import type { StackRoutes } from './routes';
+import { ScreenGuard } from './ScreenGuard';
+import { Tabs } from './Tabs';
+
+const Stack = createNativeStackNavigator<StackRoutes>();
+
+/** From iOS 26 a swipe anywhere goes back, which a drag on a figure must not do. */
+const NO_SWIPE_BACK = { gestureEnabled: false };
+
+const bySession = ({ params }: { params: { sessionId: string } }) => params.sessionId;
+
+const screenLayout = ({ route, children }: { route: { name: string }; children: ReactNode }) => (
+  <ScreenGuard>
+    {children}
+    {route.name !== 'Tabs' && <TapShield />}
+  </ScreenGuard>
+);
+
+export function RootStack() {
+  const background = useTheme().colours.surface.page;
+  const theme = useMemo(
+    () => ({ ...DefaultTheme, colors: { ...DefaultTheme.colors, background } }),
+    [background],
+  );
+  const animation = useReducedMotion() ? 'none' : 'fade';
+  return (
+    <NavigationContainer theme={theme} documentTitle={{ enabled: false }}>
+      <Stack.Navigator
+        screenLayout={screenLayout}
+        screenOptions={{ headerShown: false, animation, animationDuration: 150 }}
+      >
+        <Stack.Screen name="Tabs" component={Tabs} />
+        <Stack.Screen name="ExamStart" component={ExamStart} />
+        <Stack.Screen name="Result" component={Result} getId={bySession} />
+        <Stack.Screen name="Summary" component={Summary} getId={bySession} />
+        <Stack.Screen name="PastResults" component={PastResults} />
+        <Stack.Screen name="QuestionDetail" component={QuestionDetail} />
+        <Stack.Screen name="PlanNotes" component={PlanNotes} />
+        <Stack.Screen name="Settings" component={Settings} />
+        <Stack.Screen name="Licences" component={Licences} />
+        <Stack.Screen name="Learn" component={Learn} />
+        <Stack.Screen name="Note" component={Note} />
+        <Stack.Screen name="PictureBook" component={PictureBook} />
+        <Stack.Screen name="BookEntry" component={BookEntry} />
+        <Stack.Screen name="Search" component={Search} />
+        <Stack.Screen name="Trainer" component={Trainer} />
+        <Stack.Screen name="WiringSteps" component={WiringSteps} />
+        <Stack.Screen name="ChooseStudy" component={ChooseStudy} />
+        <Stack.Screen name="ExamDate" component={ExamDate} />
+        <Stack.Group screenOptions={NO_SWIPE_BACK}>
+          <Stack.Screen name="Question" component={Question} getId={bySession} />
+          <Stack.Screen name="Sitting" component={Sitting} getId={bySession} />
+          <Stack.Screen name="Figure" component={Figure} />
+          <Stack.Screen name="Plan" component={Plan} />
+          <Stack.Screen name="DrawWiring" component={DrawWiring} />
+        </Stack.Group>
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

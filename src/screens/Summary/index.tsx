@@ -1,0 +1,60 @@
+import { ActionButton, Words } from '../../components/atoms';
+import { QuestionList, ScoreCard } from '../../components/organisms';
+import { ScrollPage } from '../../components/templates';
+import { useWording } from '../../config';
+import { useGo, useRun } from '../../hooks';
+import { outcomeOf } from '../../modules/exam';
+import type { ScreenProps } from '../../navigation/routes';
+
+/** The end of any run that is not a paper: no score and no verdict. */
+export function Summary({ route }: ScreenProps<'Summary'>) {
+  const { common, result } = useWording();
+  const go = useGo();
+  const open = useRun(route.params.sessionId);
+  if (!open) return null;
+
+  const { mode, subject } = open.run.session;
+  const total = open.questions.length;
+  const { correct, wrong } = outcomeOf(open.run, open.questions);
+  const headline = mode === 'review' || mode === 'drillReview' ? result.corrected : result.correct;
+
+  return (
+    <ScrollPage
+      title={result.summary}
+      onBack={go.back}
+      footer={
+        <>
+          <ActionButton
+            testID="home"
+            label={common.home}
+            look={subject ? 'outlined' : 'primary'}
+            grow
+            onPress={() => go.toTab('Home')}
+          />
+          {subject !== undefined && (
+            <ActionButton
+              testID="again"
+              label={result.again}
+              grow
+              onPress={() => go.startMade({ mode, subject }, { how: 'replace' })}
+            />
+          )}
+        </>
+      }
+    >
+      <ScoreCard
+        ring={{
+          share: correct.length / (total || 1),
+          value: String(correct.length),
+          caption: `/ ${total}`,
+        }}
+      >
+        <Words testID="summary" kind="cardTitle" heading={2}>
+          {headline(correct.length, total)}
+        </Words>
+        <Words ink="secondary">{wrong.length ? result.comesBack : result.allRight}</Words>
+      </ScoreCard>
+      <QuestionList title={result.wrong(wrong.length)} questions={wrong} onOpen={go.toQuestion} />
+    </ScrollPage>
+  );
+}

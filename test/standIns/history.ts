@@ -1,0 +1,71 @@
+import { EXAM_NUMBERS } from '../../src/modules/bank';
+import type { Bank, Question } from '../../src/modules/bank';
+import { answerQuestion, startRun } from '../../src/modules/exam';
+import type { RunKind } from '../../src/modules/exam';
+import { createRandom } from '../../src/modules/random';
+import { applyChange, NO_PROGRESS, toggleBookmark } from '../../src/modules/records';
+import type { Action, Change, RecordRepository } from '../../src/modules/records';
+import type { CourseSource } from '../../src/modules/teaching';
+
+interface Wanted {
+  answers: number;
+  /** The chance that an answer is right. */
+  accuracy: number;
+  until: Date;
+}
+
+const DAY_MS = 86_400_000;
+const ANSWERS_A_DAY = 60;
+const CHANGES_A_TRANSACTION = 500;
+
+/** Replaces the records with months of exams and drills, made by the app's own rules. */
+export async function writeHistory(
+  repository: RecordRepository,
+  bank: Bank,
+  course: CourseSource,
+  wanted: Wanted,
+) {
+  const teaching = await course.load();
+  const random = createRandom(wanted.answers);
+  let progress = NO_PROGRESS;
+  let changes: Change[] = [{ wipe: true }];
+  let left = wanted.answers;
+  let ids = 0;
+  const now = () => new Date(wanted.until.getTime() - DAY_MS * (1 + left / ANSWERS_A_DAY));
+
+  function perform(action: Action) {
+    const change =
+      action(progress, { now: now(), newId: () => String(++ids).padStart(36, '0') }) ?? {};
+    progress = applyChange(progress, change);
+    changes.push(change);
+    return change;
+  }
+
+  function sit(kind: RunKind, questions: Question[]) {
+    const sessionId = perform(startRun({ ...kind, questions })).sessions?.at(-1)?.id ?? '';
+    for (const question of questions.slice(0, left)) {
+      const wrong = question.choices.filter(({ label }) => label !== question.correct);
+      const chosen = random.chance(wanted.accuracy) ? question.correct : random.pick(wrong).label;
+      perform(answerQuestion(sessionId, { question, chosen }, bank.exists));
+      if (random.chance(0.01)) perform(toggleBookmark(question.id));
+      left--;
+    }
+  }
+
+  while (left > 0) {
+    const examNo = random.pick(EXAM_NUMBERS);
+    const drill = { mode: 'drill', subject: random.pick(course.skills).id } as const;
+    if (random.chance(1 / 6)) sit({ mode: 'exam', examNo }, bank.paper(examNo));
+    else
+      sit(
+        drill,
+        teaching.questionsFor(drill, { progress, bank: bank.questions, now: now(), random }),
+      );
+    progress = { ...progress, runs: {}, drillAnswers: {} };
+
+    if (!left || changes.length >= CHANGES_A_TRANSACTION) {
+      await repository.save(changes, () => false);
+      changes = [];
+    }
+  }
+}
