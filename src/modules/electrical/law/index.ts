@@ -1,1 +1,4 @@
-export {};
+export * from './facilities';
+export * from './products';
+export * from './voltageClasses';
+export * from './works';

@@ -1,3 +1,12 @@
 import type { Template } from '../../template';
+import { facilityTemplates } from './facilities';
+import { licensedWorkTemplates } from './licensedWork';
+import { productTemplates } from './products';
+import { voltageClassTemplates } from './voltageClasses';
 
-export const lawTemplates: Template[] = [];
+export const lawTemplates: Template[] = [
+  ...licensedWorkTemplates,
+  ...productTemplates,
+  ...facilityTemplates,
+  ...voltageClassTemplates,
+];

@@ -1,0 +1,4 @@
+skill: three-wire-voltages
+template: three-wire-readings
+givens: { spans: [redEarth, whiteEarth, blackRed] }
+position: ハ
