@@ -54,7 +54,7 @@ export const counted = (names: readonly string[], times = (count: number) => `×
 
 export function netName({ role, letter }: Pick<Net, 'role' | 'letter'>): string {
   if (!letter) return ROLE_NAMES[role];
-  return role === 'phase' ? `${ROLE_NAMES[role]} ${letter}` : `${letter}の${ROLE_NAMES[role]}`;
+  return role === 'phase' ? `${ROLE_NAMES[role]}（${letter}）` : `${letter}の${ROLE_NAMES[role]}`;
 }
 
 export const netNames = (nets: readonly Net[]) => counted(nets.map(netName), n => ` ${n} 本`);

@@ -6,7 +6,7 @@ export type SleeveSize = (typeof SLEEVE_SIZES)[number];
 export const CRIMP_MARKS = ['○', ...SLEEVE_SIZES] as const;
 export type CrimpMark = (typeof CRIMP_MARKS)[number];
 
-export interface Sleeve {
+interface Sleeve {
   size: SleeveSize;
   mark: CrimpMark;
 }

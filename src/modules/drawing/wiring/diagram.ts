@@ -10,7 +10,7 @@ import { JOINT, legendOf, RULE, TERMINAL } from './legend';
 import { dots, lettering, MARKER, rings, trace, wireStroke, word } from './pen';
 import type { Wire } from './rack';
 
-export interface DiagramOptions {
+interface DiagramOptions {
   /** The wires to draw: all, unless given. */
   wires?: readonly Wire[];
   /** Those of them to mark as new. */

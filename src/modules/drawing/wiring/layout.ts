@@ -12,7 +12,7 @@ import type { Wire } from './rack';
 import type { Port, Star } from './stars';
 import type { Stop } from './stops';
 
-export interface PlacedTerminal extends Terminal {
+interface PlacedTerminal extends Terminal {
   at: Point;
   isFar?: boolean;
 }
@@ -26,7 +26,7 @@ export interface PlacedDevice {
 }
 
 /** Where a run's conductors lie side by side, clear of everything else. */
-export interface Crossing {
+interface Crossing {
   runs: Run[];
   upright: boolean;
   conductors: { net: Net; at: Point }[];

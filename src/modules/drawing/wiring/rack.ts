@@ -6,7 +6,7 @@ import { COLUMN, FAR, NEAR, ROW } from './metrics';
 // A rack is the devices of one place, stacked like the rungs of a ladder. Its x runs outwards from
 // the side of the box. Like terminals share a rail, so most jumpers are straight.
 
-export interface Pin extends Terminal {
+interface Pin extends Terminal {
   net: Net;
   x: number;
   y: number;
@@ -14,7 +14,7 @@ export interface Pin extends Terminal {
   row: number;
 }
 
-export interface Rung {
+interface Rung {
   member: Member;
   pins: Pin[];
 }

@@ -158,11 +158,18 @@ export function boxSlips({ ask, box }: BoxProblem, wiring: Wiring): Slip[] {
       ...joints.slice(0, 1).map(({ net, runs }) => ({ net, runs: runs.slice(0, 2) })),
     ],
   };
+  const overcounts = joints.map(({ net, runs }): Slip => ({
+    about: net.id,
+    rare: true,
+    told: `${netName(net)}の接続点に集まる電線を，1 本多く数えている。`,
+    redraw: adding(net, ...runs.slice(0, 1)),
+  }));
   return [
     ...(thickness ? [thickness] : []),
     ...leaving.flatMap(run => runSlips(wiring, box, run)),
     ...table,
     ...jointSlips(joints),
     ...(joints.some(({ net }) => net.role === 'earth') ? [] : [earth]),
+    ...overcounts,
   ];
 }

@@ -27,8 +27,9 @@ export const planTemplate = (ask: Ask, skill: string) =>
         const isWanted = problem && random.chance(interestOf(problem));
         return isWanted && isReadable(plan, { target, callout, scope: 'circuit' });
       };
-      const targets = targetsOf(plan).filter(
-        ({ type }) => type === (isRunAsk(ask) ? 'run' : 'device'),
+      // A run whose label states its cores would give the answer away.
+      const targets = targetsOf(plan).filter(one =>
+        isRunAsk(ask) ? one.type === 'run' && !one.run.cores : one.type === 'device',
       );
       const target = random.shuffle(targets.map(({ id }) => id)).find(suits);
       return target ? { target } : undefined;

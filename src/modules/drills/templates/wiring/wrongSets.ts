@@ -67,7 +67,8 @@ export function wrongSets(ask: BoxAsk, joints: Joint[], slips: Slip[], random: R
     .shuffle(outcomes(ask, joints, slips))
     .sort((a, b) => farFetched(a) - farFetched(b))
     .slice(0, POOL);
-  const [centrality, middling] = [random.int(0, 3), random.int(0, 3)];
+  // Few boxes let the key have the most extreme count, so that is tried for more often.
+  const [centrality, middling] = [random.int(0, 3), random.pick([0, 1, 2, 3, 3, 3])];
 
   const trials = Array.from({ length: TRIALS }, () => random.sample(pool, 3));
   return first(
