@@ -18,6 +18,8 @@ function takesFamiliarSleeve({ runs }: Joint): boolean {
   return !!sleeve && (unique(sizes).length === 1 || (isCommonMix && sleeve.size !== '大'));
 }
 
+const branches = (joints: Joint[]) => unique(joints.flatMap(({ runs }) => runs)).length >= 3;
+
 /** The wiring behind the key, unless the problem could be answered in two ways or not pictured. */
 export function fairWiring(problem: Problem): Wiring | undefined {
   const { wiring, settled } = answerTo(problem);
@@ -36,7 +38,12 @@ export function fairWiring(problem: Problem): Wiring | undefined {
         joint.runs.every(({ size }) => /^(1.6|2.0)mm$/.test(size))
       : takesFamiliarSleeve(joint);
   const bare = !circuit.devices.some(({ at }) => at === box);
-  return bare && joints.length >= 2 && joints.length <= MOST_PARTS && joints.every(fits)
+  const hasChoices = ask !== 'connectors' || branches(joints);
+  return bare &&
+    hasChoices &&
+    joints.length >= 2 &&
+    joints.length <= MOST_PARTS &&
+    joints.every(fits)
     ? wiring
     : undefined;
 }
@@ -53,7 +60,6 @@ export function interestOf(problem: Problem): number {
     return problem.run.includes(problem.circuit.source) ? 0 : (RUN_INTEREST[count] ?? 0);
   }
   const joints = jointsIn(wiring, problem.box);
-  const routes = unique(joints.flatMap(({ runs }) => runs)).length;
   const usual = joints.length < MOST_PARTS && joints.every(({ runs }) => runs.length < MOST_PORTS);
-  return Number(usual && routes >= 3 && joints.length >= 3);
+  return Number(usual && branches(joints) && joints.length >= 3);
 }
