@@ -1,1 +1,4 @@
-export {};
+export * from './cords';
+export * from './motors';
+export * from './tripTimes';
+export * from './wires';

@@ -1,0 +1,125 @@
+import * as v from 'valibot';
+import {
+  BURIAL_DEPTHS_M,
+  insulatingMaterialOf,
+  isCable,
+  isOverheadWire,
+  WIRE_TYPES,
+} from '../../../electrical';
+import type { WireCode } from '../../../electrical';
+import { defineTemplate } from '../../template';
+import { oddOneOut } from '../installation/judged';
+import { keysOf, rowOf } from '../installation/keys';
+import { crossed } from './crossed';
+import { wireAndCableFigure } from './figures';
+
+export const fullName = (code: WireCode) => `${WIRE_TYPES[code].name}（${code}）`;
+
+const BURIAL_SOURCE = '電技解釈 第120条';
+
+function burialVerdict(code: WireCode): string {
+  if (isCable(code)) return `${code} はシースのあるケーブルなので，地中に使える。`;
+  return isOverheadWire(code)
+    ? `${code} は空中に張るための絶縁電線で，シースがなく，地中には使えない。`
+    : `${code} はシースのない絶縁電線なので，管やトラフに収めても地中には使えない。`;
+}
+
+const ROUTES = {
+  lamp: '敷地内の屋外灯まで，電線を波付硬質合成樹脂管（FEP）に収めて地中に埋設する。',
+  store: '母屋から物置まで，電線をトラフに収めて直接埋設式で施設する。',
+};
+
+const buriedWire = oddOneOut({
+  id: 'buried-wire',
+  skill: 'direct-burial-cable',
+  setup: rowOf(ROUTES),
+  rollSetup: random => random.pick(keysOf(ROUTES)),
+  work: rowOf(WIRE_TYPES),
+  candidates: () => keysOf(WIRE_TYPES),
+  judge: code => ({ holds: isCable(code), text: fullName(code), reason: burialVerdict(code) }),
+  frame: route => ({
+    lead: `${ROUTES[route]}この低圧の配線に`,
+    words: ['**使用できる**', '使用できない'],
+    point: '地中に埋設できる電線は，ケーブルだけである。',
+    working: [
+      'ケーブルは，絶縁物の外側をシース（外装）で包んであり，土の中の水分や外傷に強い。',
+      '名称が「絶縁電線」で終わるものにはシースがない。管やトラフに収めても，地中には使えない。',
+    ],
+    remember: '地中はケーブル。「屋外用」「引込用」という名前に惑わされない。',
+    explanationFigure: wireAndCableFigure(),
+    source: BURIAL_SOURCE,
+  }),
+});
+
+const GROUNDS = {
+  underHeavyLoads: {
+    place: 'トラックが通る構内の道路の下',
+    mistaken: BURIAL_DEPTHS_M.elsewhere,
+    slip: 'は，重量物の圧力を受けない場所の深さである。',
+  },
+  elsewhere: {
+    place: '重量物の圧力を受けるおそれのない庭',
+    mistaken: BURIAL_DEPTHS_M.underHeavyLoads,
+    slip: 'が要るのは，重量物の圧力を受ける場所である。',
+  },
+};
+
+const wireAndDepth = defineTemplate({
+  id: 'buried-wire-and-depth',
+  skill: 'direct-burial-cable',
+  givens: v.pipe(
+    v.object({ ground: rowOf(GROUNDS), cable: rowOf(WIRE_TYPES), wire: rowOf(WIRE_TYPES) }),
+    v.check(({ cable, wire }) => isCable(cable) && !isCable(wire), 'Give a cable and a wire'),
+  ),
+  roll: random => ({
+    ground: random.pick(keysOf(GROUNDS)),
+    cable: random.pick(keysOf(WIRE_TYPES).filter(isCable)),
+    wire: random.pick(keysOf(WIRE_TYPES).filter(code => !isCable(code))),
+  }),
+  ask({ ground, cable, wire }) {
+    const { place, mistaken, slip } = GROUNDS[ground];
+    const depth = BURIAL_DEPTHS_M[ground];
+    return {
+      stem: `${place}に，低圧の電線を直接埋設式で施設する。使用する電線と，埋設深さの最小値の組合せとして，適切なものは。`,
+      ...crossed(
+        { right: cable, wrong: wire, slip: burialVerdict(wire) },
+        { right: depth, wrong: mistaken, slip: `${mistaken} m ${slip}` },
+        `${burialVerdict(cable)}深さも，この場所の最小値である。`,
+        (code, metres) => `${code}，${metres} m`,
+      ),
+      point: `電線はケーブルに限られ，この場所の深さは ${depth} m 以上である。`,
+      working: [],
+      remember: `車両などの圧力を受ける場所は ${BURIAL_DEPTHS_M.underHeavyLoads} m，その他は ${BURIAL_DEPTHS_M.elsewhere} m。`,
+      source: BURIAL_SOURCE,
+    };
+  },
+});
+
+const wireCode = defineTemplate({
+  id: 'wire-code',
+  skill: 'direct-burial-cable',
+  givens: v.object({ code: rowOf(WIRE_TYPES), others: v.array(rowOf(WIRE_TYPES)) }),
+  roll(random) {
+    const code = random.pick(keysOf(WIRE_TYPES));
+    // CVT is a kind of CV, so neither is offered against the other.
+    const isRival = (other: WireCode) =>
+      isCable(other) === isCable(code) && !other.startsWith(code) && !code.startsWith(other);
+    return { code, others: random.shuffle(keysOf(WIRE_TYPES).filter(isRival)) };
+  },
+  ask({ code, others }) {
+    const option = (one: WireCode) => ({ text: one, reason: `${WIRE_TYPES[one].name}を表す。` });
+    return {
+      stem: `${WIRE_TYPES[code].name}を表す記号は。`,
+      key: option(code),
+      wrong: others.map(option),
+      point: `${code} は，絶縁物が${insulatingMaterialOf(code).name}の${isCable(code) ? 'ケーブル' : '絶縁電線'}である。`,
+      working: [burialVerdict(code)],
+      remember: isCable(code)
+        ? 'V はビニル，E はポリエチレン，C は架橋ポリエチレン。絶縁物，シース，形の順に並ぶ。'
+        : 'I は屋内，O は屋外，D は引込み，H は耐熱，EM は環境に配慮した材料。',
+      source: 'JIS C 0303',
+    };
+  },
+});
+
+export const wireTemplates = [buriedWire, wireAndDepth, wireCode];
