@@ -2,7 +2,7 @@ import { num } from '../../../text';
 import { formulaChoices, startingAt } from './choices';
 
 /** The product of `left` is the product of `right` times ten to the `tens`. */
-export interface Equation {
+interface Equation {
   left: string[];
   right: string[];
   tens: number;

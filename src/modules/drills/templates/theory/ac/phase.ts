@@ -62,7 +62,7 @@ const waveOfElement = defineTemplate({
     });
     const others = [...PHASES, OPPOSED].filter(one => one !== phase && one.lead % 90 === 0);
     return {
-      stem: `図のように，${KINDS[element].name} ${SYMBOLS[element]} に正弦波の交流電圧 v を加えた。電圧 v と電流 i の関係を表す波形は。`,
+      stem: `図のように，${KINDS[element].name} ${SYMBOLS[element]} に正弦波の交流電圧 v を加えた。電圧 v と電流 i の関係を表す波形は。\nただし，v は上側の電線が + のときを正とする。`,
       figure: onSupply('v', [{ along: part('arrow', 'i'), rung: part(element, SYMBOLS[element]) }]),
       key: option(phase),
       wrong: others.map(option),

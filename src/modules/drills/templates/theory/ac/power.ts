@@ -19,7 +19,8 @@ import {
 import type { ParallelLoad, SeriesLoad } from './loads';
 
 const TAUGHT = {
-  remember: '電力を消費するのは抵抗だけ。コイルは電流を妨げるが，電力は消費しない。',
+  remember:
+    '電力を消費するのは抵抗だけ。コイルは電流を妨げるが，蓄えたエネルギーを電源に返すので，電力は消費しない。',
   source: AC_SOURCE,
 };
 const APPARENT = '電源の電圧に全体の電流を掛けただけの，皮相電力［V・A］である。';

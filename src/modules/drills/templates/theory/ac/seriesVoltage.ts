@@ -11,7 +11,8 @@ import type { SeriesLoad } from './loads';
 
 const skill = 'ac-series-voltage';
 const TAUGHT = {
-  remember: 'R と X は，そのまま足さず直角三角形で合成する。辺の比は 3：4：5 が多い。',
+  remember:
+    '抵抗とコイルの電圧は位相が 90° ずれるので，R と X は，そのまま足さず直角三角形で合成する。辺の比は 3：4：5 が多い。',
   source: AC_SOURCE,
 };
 const ADDED = 'インピーダンスを，R と X の単純な和として計算している。';

@@ -82,9 +82,10 @@ export const combinedResistance = defineTemplate({
       ),
       point: idle.length
         ? '電流の流れない抵抗を消してから，残りをまとめる。'
-        : '内側の小さなまとまりから順に，1 個の抵抗に置き換える。',
+        : '内側の小さなまとまりから順に，1 個の抵抗に置き換えていく。',
       working: [...idle, ...reductionSteps(live)],
-      remember: '直列は和，2 個の並列は和分の積。並列にすると，どの枝の抵抗よりも小さくなる。',
+      remember:
+        '直列は和，2 個の並列は和分の積。並列にすると，電流の通り道が増えるので，どの枝の抵抗よりも小さくなる。',
       explanationFigure: idle.length ? currentPath(sections) : merging(live),
       source: 'オームの法則',
     };

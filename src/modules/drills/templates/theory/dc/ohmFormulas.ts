@@ -5,7 +5,7 @@ import { isClose, QUANTITIES } from '../wording';
 
 /** One of a formula's two factors. A power of ±0.5 stands under a root. */
 type Factor = readonly [quantity: DcQuantity, power: number];
-export type Monomial = readonly Factor[];
+type Monomial = readonly Factor[];
 
 const POWERS = [1, -1, 2, -2, 0.5, -0.5];
 

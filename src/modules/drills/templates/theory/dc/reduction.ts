@@ -73,7 +73,7 @@ export function forksTo(target: Element, net: Net, amps: number): Fork[] {
   return [{ amps, volts, branch, branchAmps }, ...forksTo(target, branch, branchAmps)];
 }
 
-export interface Fork {
+interface Fork {
   amps: number;
   volts: number;
   branch: Net;

@@ -60,7 +60,7 @@ export const PLAIN_SHAPES = [
   'ladder',
 ] as const;
 
-export interface Wiring<Name = ShapeName> {
+interface Wiring<Name = ShapeName> {
   shape: Name;
   ohms: number[];
   closed: boolean[];

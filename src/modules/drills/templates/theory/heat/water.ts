@@ -69,7 +69,7 @@ function warmed({ kg, from, to, percent, kilowatts }: Tank) {
 }
 
 const taught = () => ({
-  remember: say`熱量［kJ］= 質量×比熱×温度の上昇。1 kW・h = ${KJ_PER_KWH} kJ。`,
+  remember: say`熱量［kJ］= 質量×比熱×温度の上昇。温度の差は，K でも ℃ でも同じ値。1 kW・h = ${KJ_PER_KWH} kJ。`,
   source: 'ジュールの法則，比熱の定義',
 });
 

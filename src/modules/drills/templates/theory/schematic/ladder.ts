@@ -1,12 +1,13 @@
 import type { Children, Point } from '../../../../drawing';
 import { acSource, cell, junction, terminal, voltageArrow } from '../../../../drawing/circuit';
-import { plainText } from '../../../../text';
+import type { Side } from '../../../../drawing/circuit';
+import { describe } from './describe';
 import { partFor, plainWire } from './element';
-import { elementsOf, isGroup, KINDS, netOf, series } from './net';
+import { elementsOf, isGroup, netOf, series } from './net';
 import type { Element, Group, Net, Section } from './net';
 import type { Panel } from './panel';
 
-export interface LadderStyle {
+interface LadderStyle {
   /** At the left end. Without one, the circuit ends in the terminals a and b. */
   source?: { kind: 'dc' | 'ac'; label: string };
   /** For an explanation, which also shows switches as they stand. */
@@ -17,7 +18,7 @@ const ROW = 42;
 const RUNG_PART = 42;
 /** In the widths of one element. */
 const LEAD = 0.2;
-const SPAN_DROP = 20;
+const SPAN = { drop: 20, reach: 39 };
 
 const sum = (values: number[]) => values.reduce((total, value) => total + value, 0);
 
@@ -36,14 +37,19 @@ function sharing(nets: Net[], by: 'units' | 'rows', start: number, end: number) 
   return (at: number) => start + ((end - start) * sum(sizes.slice(0, at))) / sum(sizes);
 }
 
-function drawElement(element: Element, from: Point, to: Point, { colourOf }: LadderStyle) {
+function drawElement(
+  element: Element,
+  [from, to]: [Point, Point],
+  side: Side,
+  { colourOf }: LadderStyle,
+) {
   const { label, span } = element;
   const colour = colourOf?.(element);
-  const side = from[0] === to[0] ? 'left' : 'above';
-  const y = from[1] + SPAN_DROP;
+  const [x, y] = [(from[0] + to[0]) / 2, from[1] + SPAN.drop];
   return [
     partFor(element, !!colourOf)(from, to, { label, side, colour }),
-    span && voltageArrow([from[0] + 6, y], [to[0] - 6, y], { label: span, colour, ticks: true }),
+    span &&
+      voltageArrow([x - SPAN.reach, y], [x + SPAN.reach, y], { label: span, colour, ticks: true }),
   ];
 }
 
@@ -70,7 +76,16 @@ function drawParallel(net: Group, left: number, right: number, y: number, style:
 }
 
 function drawAlong(net: Net, left: number, right: number, y: number, style: LadderStyle): Children {
-  if (!isGroup(net)) return drawElement(net, [left, y], [right, y], style);
+  if (!isGroup(net))
+    return drawElement(
+      net,
+      [
+        [left, y],
+        [right, y],
+      ],
+      'above',
+      style,
+    );
   if (net.kind === 'parallel') return drawParallel(net, left, right, y, style);
   const x = sharing(net.members, 'units', left, right);
   return net.members.map((member, at) => drawAlong(member, x(at), x(at + 1), y, style));
@@ -79,28 +94,40 @@ function drawAlong(net: Net, left: number, right: number, y: number, style: Ladd
 /** `clear` is the level below which nothing on the upper wire is in the way. */
 type Levels = Record<'upper' | 'clear' | 'lower', number>;
 
-function drawRung(rung: Net, x: number, { upper, clear, lower }: Levels, style: LadderStyle) {
-  if (rung.kind === 'gap') return drawElement(rung, [x, upper], [x, lower], style);
+function drawRung(
+  rung: Net,
+  x: number,
+  side: Side,
+  { upper, clear, lower }: Levels,
+  style: LadderStyle,
+) {
+  if (rung.kind === 'gap')
+    return drawElement(
+      rung,
+      [
+        [x, upper],
+        [x, lower],
+      ],
+      side,
+      style,
+    );
   const elements = elementsOf(rung);
   const y = sharing(elements, 'rows', clear, lower - 6);
   return [
     plainWire([x, upper], [x, clear], { colour: style.colourOf?.(rung) }),
-    elements.map((element, at) => drawElement(element, [x, y(at)], [x, y(at + 1)], style)),
+    elements.map((element, at) =>
+      drawElement(
+        element,
+        [
+          [x, y(at)],
+          [x, y(at + 1)],
+        ],
+        side,
+        style,
+      ),
+    ),
     plainWire([x, lower - 6], [x, lower], { colour: style.colourOf?.(rung) }),
   ];
-}
-
-function describe(net: Net, nested = false): string {
-  if (!isGroup(net)) {
-    const { kind, label = '', span } = net;
-    const named = `${KINDS[kind].name} ${label}`.trim();
-    return plainText(span ? `${named}（両端の電圧 ${span}）` : named);
-  }
-  const members = net.members.filter(one => net.kind === 'parallel' || one.kind !== 'wire');
-  const listed = members.map(member => describe(member, nested || members.length > 1)).join('と');
-  if (members.length === 1) return listed;
-  const joined = `${listed}の${net.kind === 'series' ? '直列' : '並列'}`;
-  return nested ? `「${joined}」` : joined;
 }
 
 function levelsOf(sections: Section[]): Levels {
@@ -111,7 +138,7 @@ function levelsOf(sections: Section[]): Levels {
   return {
     upper,
     clear,
-    lower: Math.max(upper + 76, clear + 24, clear + 8 + rungParts * RUNG_PART),
+    lower: Math.max(upper + 76, clear + 42, clear + 8 + rungParts * RUNG_PART),
   };
 }
 
@@ -133,8 +160,8 @@ export function ladder(sections: Section[], style: LadderStyle = {}): Panel {
   const levels = levelsOf(sections);
   if (!source && !sections[0]?.rung) return { alt, ...betweenTerminals(net, levels, style) };
 
-  const { upper, lower } = levels;
-  const left = source ? 78 : 30;
+  const { upper, clear, lower } = levels;
+  const left = source ? 82 : 30;
   const x = sharing(
     sections.map(({ along }) => along),
     'units',
@@ -144,16 +171,23 @@ export function ladder(sections: Section[], style: LadderStyle = {}): Panel {
   const drawSection = ({ along, rung }: Section, at: number) => {
     const colour = colourOf?.(netOf(sections.slice(at)));
     const end = x(at + 1);
+    const isLast = at === sections.length - 1;
+    const side = at > 0 && !isLast ? 'right' : 'left';
     return [
       drawAlong(along, x(at), end, upper, style),
       plainWire([x(at), lower], [end, lower], { colour }),
-      rung ? drawRung(rung, end, levels, style) : plainWire([end, upper], [end, lower], { colour }),
-      at < sections.length - 1 && [upper, lower].map(y => junction([end, y], { colour })),
+      rung
+        ? drawRung(rung, end, side, levels, style)
+        : plainWire([end, upper], [end, lower], { colour }),
+      !isLast && [upper, lower].map(y => junction([end, y], { colour })),
     ];
   };
   const marking = { label: source?.label, side: 'left', colour: colourOf?.(net) } as const;
   const leftEnd = source
-    ? (source.kind === 'dc' ? cell : acSource)([left, upper], [left, lower], marking)
+    ? [
+        plainWire([left, upper], [left, clear], marking),
+        (source.kind === 'dc' ? cell : acSource)([left, clear], [left, lower], marking),
+      ]
     : [
         terminal([left, upper], { label: 'a', side: 'left' }),
         terminal([left, lower], { label: 'b', side: 'left' }),

@@ -67,7 +67,7 @@ export function netOf([first, ...rest]: Section[]): Net {
   return series(along, rest.length ? parallel(rung, netOf(rest)) : rung);
 }
 
-export type Rules = Record<Group['kind'], (ohms: number[]) => number>;
+type Rules = Record<Group['kind'], (ohms: number[]) => number>;
 
 /** `mistaken` replaces a rule, to follow a candidate's slip. */
 export function ohmsOf(net: Net, mistaken: Partial<Rules> = {}): number {

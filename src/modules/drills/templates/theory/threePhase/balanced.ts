@@ -25,7 +25,7 @@ export const rollPhase = (random: Random) =>
     : { resistance: random.pick([5, 8, 10, 12, 20, 25, 40, 50]), reactance: 0 };
 
 export const RULES = {
-  star: 'Y 結線は，線間電圧が相電圧の √3 倍で，線電流は相電流と同じ。',
+  star: 'Y 結線は，線間電圧が相電圧の √3 倍で，線電流は相電流と同じ。線間 200 V なら，1 相は約 116 V。',
   delta: 'Δ 結線は，相電圧が線間電圧と同じで，線電流は相電流の √3 倍。',
 };
 

@@ -32,6 +32,12 @@ const BOTH_BRANCHES = '2 つの枝を合わせた，電線の電流である。'
 const STILL_THREE_PHASE = '単相になった回路で，電圧を √3 で割っている。';
 const ALL_IN_SERIES = '3 個の抵抗がすべて直列になるとしている。';
 
+const HALF_THE_VOLTAGE = {
+  reading: 'volts',
+  because: '直列の 2 個が，線間電圧を半分ずつ受け持つ',
+  sum: volts => `{${volts}}/{2}`,
+} satisfies Partial<BreakQuestion>;
+
 const LINE_CURRENT = {
   reading: 'amps',
   wanted: () => '電線を流れる電流 I',
@@ -47,11 +53,9 @@ const POWER = {
 export const BREAK_QUESTIONS = {
   'star-voltage': {
     connection: 'star',
-    reading: 'volts',
+    ...HALF_THE_VOLTAGE,
     wanted: ({ live }) => `${between(live, 'o')}の電圧`,
     read: (load, { live }) => load.volts(live, 'o'),
-    because: '直列の 2 個が，線間電圧を半分ずつ受け持つ',
-    sum: volts => `{${volts}}/{2}`,
     slips: [
       [1 / ROOT_3, '断線する前の相電圧である。'],
       [1, '線間電圧がすべて 1 個の抵抗に加わるとしている。'],
@@ -87,11 +91,9 @@ export const BREAK_QUESTIONS = {
   },
   'delta-voltage': {
     connection: 'delta',
-    reading: 'volts',
+    ...HALF_THE_VOLTAGE,
     wanted: ({ live, far }) => `${between(live, far)}の電圧`,
     read: (load, { live, far }) => load.volts(live, far),
-    because: '直列の 2 個が，線間電圧を半分ずつ受け持つ',
-    sum: volts => `{${volts}}/{2}`,
     slips: [
       [1, UNBROKEN],
       [1 / ROOT_3, 'Y 結線の相電圧を求める計算である。'],

@@ -1,5 +1,6 @@
 import { BY_HAND } from '../../../../electrical/theory';
 import type { Random } from '../../../../random';
+import { roundTo } from '../../../../text';
 import type { Draft } from '../../../draft';
 import { defineTemplate } from '../../../template';
 import { numberChoices } from '../choices';
@@ -59,6 +60,8 @@ function askPower(load: SuppliedLoad): Draft {
   };
 }
 
+const toTenths = (amps: number) => roundTo(amps, 1);
+
 function askLineCurrent(load: SuppliedLoad): Draft {
   const { lineVolts, resistance, reactance } = load;
   const { find, amps, steps, shown } = solve(load);
@@ -71,17 +74,23 @@ function askLineCurrent(load: SuppliedLoad): Draft {
       [
         [amps, '1 相を流れる相電流で，√3 を掛けていない。'],
         [amps / root3, '√3 で割っている。Y 結線のときの線電流である。'],
+        [(root3 * lineVolts) / resistance, '抵抗だけで割り，リアクタンスを入れていない。'],
+        [BY_HAND.root2 * amps, '√3 でなく，√2 を掛けている。'],
         [2 * amps, '位相の違う 2 つの相電流を，そのまま足している。'],
+        [BY_HAND.root2 * lineAmps, '線電流の最大値である。交流の電流は，ふつう実効値で表す。'],
         [3 * amps, '√3 でなく，3 を掛けている。'],
         [
           (root3 * lineVolts) / (resistance + reactance),
           'R と X をそのまま足して，インピーダンスとしている。',
         ],
-        [(root3 * lineVolts) / resistance, '抵抗だけで割り，リアクタンスを入れていない。'],
       ],
+      toTenths,
     ),
     point: '各相に線間電圧がそのまま加わる。相電流を求めて，√3 倍する。',
-    working: [...steps, say`線電流：I = ${root3}×${amps} ${comesTo(lineAmps)} A`],
+    working: [
+      ...steps,
+      say`線電流：I = ${root3}×${amps} ${comesTo(lineAmps, toTenths(lineAmps))} A`,
+    ],
   };
 }
 

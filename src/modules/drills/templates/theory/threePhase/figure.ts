@@ -17,7 +17,7 @@ import type { ThreePhaseConnection } from '../../../../electrical/theory';
 import type { Panel } from '../schematic/panel';
 
 /** What is written on a balanced load. `cut` names the broken line or arm, and letters the corners. */
-export interface Labelled {
+interface Labelled {
   connection: ThreePhaseConnection;
   volts: string;
   resistance: string;

@@ -147,7 +147,7 @@ function askEnergy(givens: Motor): Draft {
     point: '三相の電力を求めて kW に直し，運転した時間を掛ける。',
     working: [
       say`P = ${root3}×${lineVolts}×${lineAmps}×${powerFactor} = ${watts} W`,
-      say`W = Pt = ${watts / 1000}×${hours} ${comesTo(energy)} kW・h`,
+      say`W = Pt = {${watts}}/{${1000}}×${hours} ${comesTo(energy)} kW・h`,
     ],
     ...TAUGHT,
   };

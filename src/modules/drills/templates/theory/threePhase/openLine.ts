@@ -68,7 +68,7 @@ function analyse({ asked, at }: v.InferOutput<typeof broken>, volts: string, res
         : '1 線が切れると，残った 2 線の線間電圧だけが加わる単相回路になる。',
       remember: inArm
         ? 'Δ 結線の電力は，1 相が切れると 3 分の 2，電線 1 本が切れると半分になる。'
-        : '1 線が断線したら，単相の回路に描き直す。√3 はもう使わない。',
+        : '1 線が断線したら，単相の回路に描き直す。√3 はもう使わない。全体の電力は，Y でも Δ でも半分になる。',
       explanationFigure: inArm
         ? undefined
         : stacked(

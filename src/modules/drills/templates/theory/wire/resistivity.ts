@@ -34,7 +34,10 @@ function flawsOf(round: boolean, tens: number, unknown: string): (Flaw | false)[
           reason: '断面積を求めるときに，直径を 2 乗していない。',
         }
       : { written: { A: 'A²' }, reason: '断面積を，直径のように 2 乗している。' },
-    round && { written: { 4: '' }, reason: '直径を半径と取り違えて，断面積を πD² としている。' },
+    round && {
+      written: { 4: '' },
+      reason: '直径を半径と取り違えて，断面積の式の 4 が抜けている。',
+    },
     tens
       ? { tens: 3, reason: '1 mm² を 10^{−3} m² としている。正しくは 10^{−6} m² である。' }
       : { tens: 6, reason: '単位はそろっているので，10^{6} の換算は要らない。' },
@@ -91,7 +94,7 @@ const formula = defineTemplate({
           : [`${unknown} について解く：${unknown} = ${solvedFor(unknown, equation)}`]),
       ],
       ...WIRE_LAW,
-      remember: `${WIRE_LAW.remember}1 mm² は 10^{−6} m²。`,
+      remember: '直径は 2 乗，長さは 1 乗。面積の換算は，1 mm² = 10^{−6} m²。',
     };
   },
 });

@@ -32,6 +32,7 @@ export const solveWire = ({ by, size, length }: SizedWire, resistivity = 1) =>
   roundWire({ [MEASURES[by].quantity]: size, lengthM: length, resistivity }, BY_HAND.pi);
 
 export const WIRE_LAW = {
-  remember: '抵抗は長さに比例し，断面積（直径の 2 乗）に反比例する。',
+  remember:
+    '抵抗は長さに比例し，断面積（直径の 2 乗）に反比例する。直径が 2 倍なら，抵抗は 4 分の 1。',
   source: '導体の抵抗の式（R = ρL/A）',
 };
