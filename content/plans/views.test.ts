@@ -1,5 +1,5 @@
 import { viewOf } from '../../src/modules/drawing';
-import { drawPlan, isReadable, planView } from '../../src/modules/drawing/plan';
+import { drawPlan, isReadable, marksOf, planView } from '../../src/modules/drawing/plan';
 import { deviceOf, devicesOn, targetsOf } from '../../src/modules/plan';
 import { plan as house } from './house';
 
@@ -22,6 +22,12 @@ it.each(house.callouts)('crops close round the printed callout $number', ({ numb
 it('holds a whole circuit when asked to', () => {
   const { focus } = planView(house, { callout: 13, scope: 'circuit' });
   expect(devicesOn(house, 'f').filter(({ at }) => !shows(focus, at))).toEqual([]);
+});
+
+it('shows the main breaker with the earth of its board', () => {
+  const { focus } = planView(practice, { target: 'L1.earth', scope: 'near' });
+  const main = marksOf(practice).find(({ owner }) => owner === 'L1.main').box;
+  expect(shows(focus, [main.x, main.y], 0)).toBe(true);
 });
 
 it('shows the whole sheet for a survey', () => {

@@ -1,5 +1,5 @@
 import type { PlanView, Region } from '../../bank';
-import { calloutOf, devicesOn, runsOn, supplyAt } from '../../plan';
+import { calloutOf, devicesOn, partId, runsOn, supplyAt } from '../../plan';
 import type { Blank, Callout, Plan } from '../../plan';
 import { group, INK, svgDocument } from '../svg';
 import { aimCallout } from './aim';
@@ -39,6 +39,13 @@ function circuitBoxes(plan: Plan, target: string): Region[] {
   return marksOf(plan).flatMap(({ owner, box }) => (owners.has(owner) ? box : []));
 }
 
+/** A board's earth is judged with its main breaker in sight. */
+function mainBreakerBoxes(plan: Plan, target: string): Region[] {
+  const board = plan.boards.find(({ id }) => partId(id, 'earth') === target);
+  if (!board) return [];
+  return marksOf(plan).flatMap(({ owner, box }) => (owner === partId(board.id, 'main') ? box : []));
+}
+
 function printedCallout(plan: Plan, { callout, target, blank }: ViewRequest): Callout | undefined {
   const printed = calloutOf(plan, callout);
   if (printed && target && target !== printed.target) {
@@ -64,8 +71,8 @@ function viewAndClarity(plan: Plan, request: ViewRequest): { view: PlanView; cle
     ? { ...printed, clear: true }
     : aimCallout(scene, { target, blank });
   const marks = calloutMarks({ number, target, blank, ...placed }, scene.own);
-  const pointer = marks.map(mark => mark.box);
-  const cropWith = (boxes: Region[]) => cropRound(plan, [...pointer, ...boxes]);
+  const essentials = [...marks.map(mark => mark.box), ...mainBreakerBoxes(plan, target)];
+  const cropWith = (boxes: Region[]) => cropRound(plan, [...essentials, ...boxes]);
   const crops = {
     sheet: () => sheetOf(plan),
     circuit: () => cropWith(circuitBoxes(plan, target)),
