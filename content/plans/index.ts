@@ -1,3 +1,4 @@
+export * from './assemblies';
 export * from './boards';
 export * from './building';
 export * from './define';

@@ -1,0 +1,46 @@
+import type { Floor } from '../../../src/modules/plan';
+import { door, fixture, opening, room } from '..';
+
+export const floor: Floor = {
+  title: '平面図',
+  titleAt: [270, 950],
+  rooms: [
+    room('倉庫', [90, 60, 545, 270]),
+    room('洗浄室', [545, 60, 790, 270]),
+    room('機械室', [790, 60, 1090, 270]),
+    room('休憩室', [90, 270, 340, 450], { nameAt: [305, 394] }),
+    room('便所', [340, 270, 470, 450]),
+    room('廊下', [90, 450, 470, 550]),
+    room('事務室', [90, 550, 470, 860]),
+    room('作業場', [470, 270, 1090, 860], { nameAt: [790, 530] }),
+    room('', [20, 24, 1182, 1000], { edge: 'line' }),
+    room('駐車場', [470, 870, 900, 940], { edge: 'none' }),
+    room('公道', [20, 1000, 1182, 1038], { edge: 'none' }),
+  ],
+  openings: [
+    opening('window', [250, 60], 'e', 110),
+    opening('window', [690, 60], 'e', 70),
+    opening('window', [880, 60], 'e', 110),
+    opening('window', [90, 396], 's', 44),
+    opening('window', [90, 600], 's', 140),
+    opening('window', [320, 860], 'e', 110),
+    opening('window', [505, 860], 'e', 100),
+    opening('shutter', [840, 860], 'e', 180),
+    opening('sliding', [478, 270], 'e', 60),
+    opening('sliding', [625, 270], 'e', 80),
+    opening('sliding', [232, 450], 'e', 60),
+    opening('sliding', [415, 450], 'e', 46),
+    door([90, 190], 's', 'w'),
+    door([90, 536], 'n', 'w'),
+    door([951, 270], 'w', 's'),
+    door([366, 550], 'w', 's', 42),
+    door([470, 478], 's', 'e'),
+    door([470, 751], 'n', 'e'),
+  ],
+  fixtures: [
+    fixture('tank', [560, 72, 670, 145]),
+    fixture('counter', [93, 273, 185, 305]),
+    fixture('sink', [102, 279, 150, 299]),
+    fixture('toilet', [430, 273, 462, 323]),
+  ],
+};
