@@ -1,3 +1,4 @@
+import { threeWireLoads } from '../../../src/modules/drawing/meters';
 import {
   dialLegendFigure,
   insulationGuideFigure,
@@ -10,6 +11,10 @@ import { ohmmeterFigure } from '../../../src/modules/drills/templates/inspection
 
 export const figures = {
   fig_three_wire_voltages: threeWireFigure(),
+  fig_open_neutral_symptom: {
+    image: threeWireLoads({ fault: 'whiteOpen', loadsOhm: [75, 25] }, true),
+    alt: '中性線が断線した単相3線式の回路。機器 A に 150 V，機器 B に 50 V が加わる',
+  },
   fig_leakage_clamp: leakageFigure(2),
   fig_earth_probes: probeFigure(),
   fig_dial_symbols: dialLegendFigure(),

@@ -22,11 +22,10 @@ const ASPECT_NAMES = { leads: '端子', switchOn: '点滅器', loadIn: '負荷' 
 
 export const tables = {
   insulation_limits: {
-    head: ['電路の区分', '例', '絶縁抵抗'],
+    head: ['電路の区分（例）', '絶縁抵抗の下限'],
     rows: SUPPLIES.map(supply => [
-      BAND_WORDS[insulationBandOf(supply)],
-      supply.name,
-      `${leastInsulationMegohms(supply)} MΩ 以上`,
+      `${BAND_WORDS[insulationBandOf(supply)]}（${supply.name}）`,
+      `${leastInsulationMegohms(supply)} MΩ`,
     ]),
   },
   test_result_limits: {

@@ -1,21 +1,16 @@
 import { keysOf } from '../../../src/modules/drills/templates/installation/keys';
-import { outputRangeOf } from '../../../src/modules/drills/templates/law/facilities';
 import { plantLadder, voltageLadder } from '../../../src/modules/drills/templates/law/figures';
 import { productKindWords } from '../../../src/modules/drills/templates/law/products';
 import { voltageRangeOf } from '../../../src/modules/drills/templates/law/voltageClasses';
 import {
   CURRENT_KINDS,
-  FACILITY_CLASSES,
   LICENSED_JOBS,
   OTHER_PRODUCTS,
-  POWER_PLANTS,
   PRIVATE_SITE_GROUNDS,
   SPECIFIED_PRODUCTS,
   UNLICENSED_JOBS,
   VOLTAGE_CLASSES,
 } from '../../../src/modules/electrical';
-
-const SMALL_CLASSES = ['general', 'smallBusiness'] as const;
 
 const list = (head: string, entries: string[]) => ({
   head: [head],
@@ -30,13 +25,6 @@ export const tables = {
     rows: keysOf(VOLTAGE_CLASSES).map(one => [
       VOLTAGE_CLASSES[one],
       ...keysOf(CURRENT_KINDS).map(current => voltageRangeOf(one, current)),
-    ]),
-  },
-  small_power_plants: {
-    head: ['小規模発電設備', ...SMALL_CLASSES.map(one => FACILITY_CLASSES[one])],
-    rows: keysOf(POWER_PLANTS).map(plant => [
-      POWER_PLANTS[plant].name,
-      ...SMALL_CLASSES.map(one => outputRangeOf(plant, one) ?? 'なし'),
     ]),
   },
   private_site_grounds: list(

@@ -3,11 +3,11 @@ import { INK, join, line, lineArt, PAPER, path, rect, STRESS } from '../svg';
 import type { Children, Point, Svg } from '../svg';
 import { CASE_GREY, CHOICE_WIDTH, EARTH_GREEN, SMALL_TEXT, STEM_WIDTH, tag } from './canvas';
 
-const WIRE_COLOURS = { live: INK, neutral: PAPER, earth: EARTH_GREEN };
+const WIRE_COLOURS = { black: INK, white: PAPER, red: STRESS, green: EARTH_GREEN };
 
 export interface ClampedWire {
   name: string;
-  role: keyof typeof WIRE_COLOURS;
+  colour: keyof typeof WIRE_COLOURS;
   inside: boolean;
 }
 
@@ -23,7 +23,7 @@ function jaws([x, y]: Point, halfHeight: number, threaded: Children): Svg {
   return join(jaw(0), threaded, jaw(1));
 }
 
-function strand({ name, role }: ClampedWire, y: number): Svg {
+function strand({ name, colour }: ClampedWire, y: number): Svg {
   const ends: Point[] = [
     [48, y],
     [166, y],
@@ -31,7 +31,7 @@ function strand({ name, role }: ClampedWire, y: number): Svg {
   return join(
     tag([44, y], name, { side: 'left' }),
     line(ends, { strokeWidth: 4.6 }),
-    line(ends, { strokeWidth: 2.8, stroke: WIRE_COLOURS[role] }),
+    line(ends, { strokeWidth: 2.8, stroke: WIRE_COLOURS[colour] }),
   );
 }
 
@@ -60,7 +60,7 @@ export function clampChoice(wires: readonly ClampedWire[]): Svg {
 /** Why the jaws read only what leaks: 10.003 A goes out and 10 A comes back. */
 export function leakagePrinciple(wireCount: number): Svg {
   const flows = wireCount === 2 ? ['10.003 A', '10 A'] : ['10.003 A', '4 A', '6 A'];
-  const rowOf = (at: number) => 36 + (68 * at) / (flows.length - 1);
+  const rowOf = (at: number) => 70 + (flows.length === 2 ? 44 : 34) * (at - (flows.length - 1) / 2);
   return lineArt(
     STEM_WIDTH,
     184,

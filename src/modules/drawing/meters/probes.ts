@@ -31,7 +31,7 @@ function field({ order, spacingM }: ProbeLayout, width: number, pitch: number): 
           { stroke: LEADS[electrode], strokeWidth: 2 },
         ),
         electrode === 'E'
-          ? rect(x - 7, 94, 14, 15, { fill: '#C97545' })
+          ? rect(x - 6, 94, 12, 15, { fill: '#C97545' })
           : path(`M${x - 1.5} 80h3V104l-1.5 6-1.5-6Z`, { fill: INK }),
         tag([x + 10, 102], electrode, { side: 'right' }),
         terminal([terminalX(electrode), 42]),

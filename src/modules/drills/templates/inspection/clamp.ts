@@ -1,6 +1,7 @@
 import * as v from 'valibot';
 import type { Option } from '../../../course';
 import { clampChoice } from '../../../drawing/meters';
+import type { ClampedWire } from '../../../drawing/meters';
 import { clampReading } from '../../../electrical';
 import type { ClampReading } from '../../../electrical';
 import { defineTemplate } from '../../template';
@@ -14,7 +15,12 @@ const SYSTEMS = {
   三相3線式: ['R相', 'S相', 'T相'],
 };
 const EARTH = '接地線';
-const WHITE_WIRES = ['白線', '中性線'];
+const COLOURS: Record<string, ClampedWire['colour']> = {
+  白線: 'white',
+  中性線: 'white',
+  赤線: 'red',
+  [EARTH]: 'green',
+};
 
 const givens = v.object({
   system: rowOf(SYSTEMS),
@@ -58,12 +64,11 @@ function reasonOf(enclosed: string[], asked: Givens): string {
 
 function optionOf(enclosed: string[], asked: Givens): Option {
   const wires = [...SYSTEMS[asked.system], ...(asked.earthed ? [EARTH] : [])];
-  const roleOf = (name: string) => (WHITE_WIRES.includes(name) ? 'neutral' : 'live');
   const name = `${enclosed.join('，')}を挟む`;
   const image = clampChoice(
     wires.map(one => ({
       name: one,
-      role: one === EARTH ? 'earth' : roleOf(one),
+      colour: COLOURS[one] ?? 'black',
       inside: enclosed.includes(one),
     })),
   );

@@ -47,7 +47,7 @@ const movementClue = (one: MeterMovement) =>
 const postureClue = (one: MeterPosture) => `${METER_POSTURES[one]}の記号は，${LOOKS[one]}である。`;
 
 const teaching = (shown: MeterMovement, placed?: MeterPosture) => ({
-  point: '目盛板の記号は，計器の動作原理と置き方を示す。',
+  point: '目盛板の記号は，計器の動作原理と置き方を示す。直流用か交流用かは，動作原理で決まる。',
   working: [
     `${LOOKS[shown]}は${METER_MOVEMENTS[shown].name}で，${currentOf(shown)}の測定に使う。`,
     ...(placed ? [`${LOOKS[placed]}は，${PLACINGS[placed]}ことを示す。`] : []),

@@ -8,6 +8,7 @@ import { bothForms, NO_SETUP, oddOneOut } from '../installation/judged';
 import { keysOf, rowOf } from '../installation/keys';
 import { BAND_WORDS, bandWordsOf, CIRCUITS, leastMegohmsOf, mistakenMegohmsOf } from './circuits';
 import { crossed, lettered, letterOf } from './crossed';
+import { threeWireFigure } from './figures';
 import { INTERPRETATION, ORDINANCE } from './sources';
 
 const SKILL = 'insulation-limits';
@@ -19,6 +20,7 @@ const teaching = () => ({
     band => `${BAND_WORDS[band]}なら，${LEAST_INSULATION_MEGOHMS[band]} MΩ 以上。`,
   ),
   remember: '単相3線式は 200 V 回路でも対地電圧 100 V なので，0.1 MΩ でよい。',
+  explanationFigure: threeWireFigure(),
   source: '電技省令 第58条',
 });
 

@@ -116,7 +116,7 @@ const ohmScale = defineTemplate({
         `Ω の目盛は右端が 0 で，指針は ${mark} を指している。`,
         `レンジは ${chosen} なので，${mark} × ${num(size)} = ${num(mark * size)} Ω`,
       ],
-      remember: '倍率は掛ける。×1k は 1 000 倍。',
+      remember: `倍率は掛ける。×1k は ${num(1000)} 倍。`,
       source: publishedPaper('2024年上期，2025年上期'),
     };
   },

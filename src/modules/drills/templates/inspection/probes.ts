@@ -58,7 +58,7 @@ export const probeTemplate = defineTemplate({
     working: [
       '両端の E と C の間に，大地を通して測定用の電流を流す。',
       'どちらの極の影響も受けない中間に P を置き，E との間の電圧を測る。',
-      'その電圧 ÷ 電流が，E の接地抵抗になる。',
+      'その電圧 ÷ 電流が，E の接地抵抗になる。P が E や C に近いと，この電圧を正しく測れない。',
     ],
     remember: '測る極 E は端，電圧の P は真ん中，電流の C は一番遠く。',
     explanationFigure: probeFigure(),

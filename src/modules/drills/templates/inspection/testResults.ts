@@ -18,14 +18,18 @@ const { withinSeconds, mostOhms: easedOhms } = QUICK_TRIP_EARTHING;
 
 /** Each must be earthed, and lacks a leakage breaker only where the law lets it. */
 const MACHINES = {
-  dehumidifier: { name: '湿気の多い倉庫の除湿機', circuit: 'twoWire100', trips: [undefined, 0.1] },
-  waterHeater: { name: '屋外の電気温水器', circuit: 'threeWire200', trips: [0.1, 1] },
+  dehumidifier: {
+    name: '湿気の多い倉庫に据えた除湿機',
+    circuit: 'twoWire100',
+    trips: [undefined, 0.1],
+  },
+  waterHeater: { name: '屋外に据えた電気温水器', circuit: 'threeWire200', trips: [0.1, 1] },
   lathe: {
-    name: '乾燥したコンクリート床の旋盤',
+    name: '乾燥したコンクリートの床に据えた旋盤',
     circuit: 'threePhase200',
     trips: [undefined, 0.1, 0.5, 1],
   },
-  blower: { name: 'コンクリート床の送風機', circuit: 'threePhase400', trips: [0.1, 1] },
+  blower: { name: 'コンクリートの床に据えた送風機', circuit: 'threePhase400', trips: [0.1, 1] },
 } as const;
 
 const site = v.object({ machine: rowOf(MACHINES), tripSeconds: v.optional(v.number()) });
@@ -57,13 +61,14 @@ const provisoOf = ({ tripSeconds }: Site) =>
 function teaching(at: Site) {
   const { circuit, earthing, ohms, tripping, megohms } = limitsAt(at);
   return {
-    point: '接地抵抗には上限が，絶縁抵抗には下限がある。',
+    point: '接地抵抗は上限以下，絶縁抵抗は下限以上であることの両方が要る。',
     working: [
       `使用電圧 ${CIRCUITS[circuit].workingV} V の機器には，${earthing}種接地工事を施す。`,
       `地絡が ${tripping}ので，接地抵抗値は ${ohms} Ω 以下。`,
       `${bandWordsOf(circuit)}なので，絶縁抵抗値は ${megohms} MΩ 以上。`,
     ],
-    remember: '接地抵抗は小さいほど，絶縁抵抗は大きいほどよい。',
+    remember:
+      '接地抵抗は小さいほど，絶縁抵抗は大きいほどよい。500 Ω でよいのは，0.5 秒以内に切れるときだけ。',
     source: '電技省令 第58条，電技解釈 第17条，第29条',
   };
 }

@@ -19,8 +19,8 @@ const PARTICULARS: Partial<Record<PowerPlant, string>> = {
   fuelCell: '（固体高分子型，0.1 MPa 未満）',
 };
 
-/** The outputs that put a plant in the class, if any do. */
-export function outputRangeOf(kind: PowerPlant, facility: FacilityClass): string | undefined {
+/** The outputs that put a plant in the class. */
+function outputRangeOf(kind: PowerPlant, facility: FacilityClass): string {
   const { generalKw, smallKw } = POWER_PLANTS[kind];
   const bounds = {
     general: [0, generalKw],
@@ -28,7 +28,6 @@ export function outputRangeOf(kind: PowerPlant, facility: FacilityClass): string
     private: [smallKw],
   };
   const [from, to] = bounds[facility];
-  if (from === to) return undefined;
   return [from && `${from} kW 以上`, to && `${to} kW 未満`].filter(Boolean).join(' ');
 }
 
