@@ -83,6 +83,8 @@ export function createCandidate(skills: readonly Skill[], traits: Traits, random
   }
 
   const chanceWith = (known: number) => known * (1 - traits.slip) + (1 - known) * GUESS;
+  const chanceOnPaper = (one: Knowledge, time: number) =>
+    chanceWith(shareKnown(one, time) * (1 - OUTSIDE_COURSE) + one.background * OUTSIDE_COURSE);
 
   return {
     readNote: (skill: string, time: number) => learn(knowledgeOf(skill), () => NOTE_DOSE, time),
@@ -109,11 +111,12 @@ export function createCandidate(skills: readonly Skill[], traits: Traits, random
     },
 
     /** The mean score over all the papers that could be set at this time. */
-    meanScore(time: number) {
-      const chanceOn = (one: Knowledge) =>
-        chanceWith(shareKnown(one, time) * (1 - OUTSIDE_COURSE) + one.background * OUTSIDE_COURSE);
-      const marks = sumOf(all, one => one.skill.marks * chanceOn(one));
-      return (PAPER_LENGTH * marks) / sumOf(skills, skill => skill.marks);
-    },
+    meanScore: (time: number) =>
+      (PAPER_LENGTH * sumOf(all, one => one.skill.marks * chanceOnPaper(one, time))) /
+      sumOf(skills, skill => skill.marks),
+
+    /** The score on a real paper that tests the same skills as this one. It teaches nothing. */
+    scoreOn: (paper: readonly Question[], time: number, luck: Random) =>
+      paper.filter(({ skill }) => luck.chance(chanceOnPaper(knowledgeOf(skill), time))).length,
   };
 }

@@ -4,6 +4,7 @@ import { doubt, observe, rankedBy } from '../../src/modules/coach';
 import type { Learner } from '../../src/modules/coach';
 import type { Skill } from '../../src/modules/course';
 import { createRandom } from '../../src/modules/random';
+import type { Random } from '../../src/modules/random';
 import { createCandidate } from './candidate';
 import { RUN_LENGTH } from './methods';
 import type { Method } from './methods';
@@ -16,6 +17,8 @@ const MINUTE = 1 / 24 / 60;
 /** The two train rides of a day. */
 const MORNING = 8 / 24;
 const EVENING = 19 / 24;
+
+const dateAt = (time: number) => new Date(FIRST_DAY + time * DAY_MS);
 
 /**
  * One candidate's study by one method, without end, told evening by evening. A seed gives the same
@@ -35,7 +38,7 @@ export function* career(skills: readonly Skill[], method: Method, seed: number, 
   let time = 0;
   let answers = 0;
   let answeredToday = 0;
-  const now = () => new Date(FIRST_DAY + time * DAY_MS);
+  const now = () => dateAt(time);
   const learner = (): Learner => ({ skills, statuses, now: now(), answeredToday });
 
   function nextQuestion(): Question {
@@ -84,10 +87,14 @@ export function* career(skills: readonly Skill[], method: Method, seed: number, 
     yield {
       answers,
       /** What the coach would be shown, and the truth, on a later morning. */
-      after: (days: number) => ({
-        learner: { ...learner(), now: new Date(FIRST_DAY + (day + days + MORNING) * DAY_MS) },
-        meanScore: candidate.meanScore(day + days + MORNING),
-      }),
+      after(days: number) {
+        const morning = day + days + MORNING;
+        return {
+          learner: { skills, statuses, now: dateAt(morning), answeredToday: 0 },
+          meanScore: candidate.meanScore(morning),
+          scoreOn: (paper: Question[], luck: Random) => candidate.scoreOn(paper, morning, luck),
+        };
+      },
     };
   }
 }

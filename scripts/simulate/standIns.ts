@@ -17,23 +17,27 @@ export const standInSkill = (entry: Omit<Skill, 'needs' | 'members'>): Skill => 
   members: Array.from({ length: MEMBERS[entry.kind] }, (_, at) => `member-${at}`),
 });
 
+export function standInQuestion({ id, topic }: Skill, member: string, wording: number): Question {
+  const blank = { id: '', choices: [], correct: 'イ' as const, explanation: '' };
+  const made = { ...blank, topic, skill: id, member, stem: `${id}|${member}|${wording}` };
+  return { ...made, id: generatedId(made) };
+}
+
 /** Read from the stem, because a bank question does not name its member. */
 export const memberAsked = ({ stem }: Question) => stem.split('|')[1] ?? '';
 
 /** Makes questions that have an identity and no content, far faster than the real generator. */
-export function standInGenerator(skills: readonly Skill[]): Pick<Generator, 'question'> {
+function standInGenerator(skills: readonly Skill[]): Pick<Generator, 'question'> {
   const byId = new Map(skills.map(skill => [skill.id, skill]));
   return {
-    question({ id, topic }, random, { members = [], beside = [] } = {}) {
+    question({ id }, random, { members = [], beside = [] } = {}) {
       const skill = byId.get(id);
       if (!skill) return undefined;
       const member = members[0] ?? random.pick(skill.members);
       const wordings = Math.ceil(QUESTIONS[skill.kind] / skill.members.length);
-      const stem = `${id}|${member}|${random.int(1, wordings)}`;
-      if (beside.some(one => one.stem === stem)) return this.question(skill, random, { beside });
-      const blank = { id: '', choices: [], correct: 'イ' as const, explanation: '' };
-      const made = { ...blank, topic, skill: id, member, stem };
-      return { ...made, id: generatedId(made) };
+      const made = standInQuestion(skill, member, random.int(1, wordings));
+      const isTaken = beside.some(({ stem }) => stem === made.stem);
+      return isTaken ? this.question(skill, random, { beside }) : made;
     },
   };
 }

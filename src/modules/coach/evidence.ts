@@ -3,15 +3,16 @@ import { fingerprint } from '../bank';
 import type { Question } from '../bank';
 import { roundTo } from '../text';
 
-/** What fresh questions have shown of a skill. A repeated question leaves no trace here. */
+/** Answers, each counted by how much it proves. */
+const tallyShape = v.object({ right: v.number(), wrong: v.number() });
+
+/** What fresh questions have shown of a skill. A repeated question adds nothing. */
 export const evidenceShape = v.object({
+  ...tallyShape.entries,
+  /** The tally as it would stand had the last answer been wrong. */
+  ifGuessed: tallyShape,
   /** Short hashes of what has been asked, oldest first. */
   asked: v.string(),
-  /** Answers and right answers, each counted by how much it proves. */
-  weight: v.number(),
-  credit: v.number(),
-  /** The last answer's part of `credit`, kept so that it can be taken back. */
-  lastCredit: v.number(),
   /** In how many separate sittings the evidence was gathered, and when last. */
   sittings: v.number(),
   at: v.number(),
@@ -19,16 +20,11 @@ export const evidenceShape = v.object({
   knewAtSight: v.optional(v.boolean()),
 });
 
+export type Tally = v.InferOutput<typeof tallyShape>;
 export type Evidence = v.InferOutput<typeof evidenceShape>;
 
-export const NO_EVIDENCE: Evidence = {
-  asked: '',
-  weight: 0,
-  credit: 0,
-  lastCredit: 0,
-  sittings: 0,
-  at: 0,
-};
+const NO_ANSWERS = { right: 0, wrong: 0 };
+export const NO_EVIDENCE = { ...NO_ANSWERS, ifGuessed: NO_ANSWERS, asked: '', sittings: 0, at: 0 };
 
 interface Attempt {
   question: Question;
@@ -39,40 +35,50 @@ interface Attempt {
   at: Date;
 }
 
-const HASH_LENGTH = 3;
+const TAG_LENGTH = 4;
 const QUESTIONS_KEPT = 80;
-const COLD = { weight: 1, credit: 1 };
-const WARM = { weight: 0.3, credit: 0.24 };
+const COLD = { right: 1, wrong: 1 };
+/** With the rule just read, a right answer proves less than a wrong one. */
+const WARM = { right: 0.2, wrong: 0.3 };
 /** How much of the earlier evidence outlasts one cold answer. */
 const CARRIED = 0.7;
 
 /** Other wrong choices round the same stem and key do not make a new question. */
 function tagOf(question: Question) {
   const choices = question.choices.filter(({ label }) => label === question.correct);
-  return `${fingerprint({ ...question, choices }).slice(-HASH_LENGTH)} `;
+  return `${fingerprint({ ...question, choices })} `.slice(-TAG_LENGTH);
+}
+
+function tallyAfter(before: Evidence, isCorrect: boolean, isCold: boolean) {
+  const result = isCorrect ? 'right' : 'wrong';
+  const weight = (isCold ? COLD : WARM)[result];
+  const count = (side: typeof result) =>
+    roundTo(before[side] * CARRIED ** weight + (side === result ? weight : 0), 3);
+  return { right: count('right'), wrong: count('wrong') };
 }
 
 export function weigh(before: Evidence, attempt: Attempt): Evidence {
   const { question, isCorrect, isRepeat, isCold, at } = attempt;
   const tag = tagOf(question);
-  if (isRepeat || before.asked.includes(tag)) return { ...before, lastCredit: 0 };
-
-  const { weight, credit } = isCold ? COLD : WARM;
-  const carried = CARRIED ** weight;
-  const lastCredit = isCorrect ? credit : 0;
+  if (isRepeat || before.asked.includes(tag)) {
+    return { ...before, ifGuessed: { right: before.right, wrong: before.wrong } };
+  }
   const isFirst = !before.sittings;
   return {
-    asked: (before.asked + tag).slice(-QUESTIONS_KEPT * (HASH_LENGTH + 1)),
-    weight: roundTo(before.weight * carried + weight, 3),
-    credit: roundTo(before.credit * carried + lastCredit, 3),
-    lastCredit,
+    ...tallyAfter(before, isCorrect, isCold),
+    ifGuessed: tallyAfter(before, false, isCold),
+    asked: (before.asked + tag).slice(-QUESTIONS_KEPT * TAG_LENGTH),
     sittings: before.sittings + Number(isCold || isFirst),
     at: at.getTime(),
     knewAtSight: isFirst && isCold ? isCorrect : before.knewAtSight,
   };
 }
 
-export function withdrawCredit(evidence: Evidence): Evidence {
-  const credit = roundTo(evidence.credit - evidence.lastCredit, 3);
-  return { ...evidence, credit, lastCredit: 0, knewAtSight: evidence.knewAtSight && credit > 0 };
-}
+export const withdrawCredit = (evidence: Evidence): Evidence => ({
+  ...evidence,
+  ...evidence.ifGuessed,
+  // With no right answer left, the one withdrawn was the first.
+  knewAtSight: evidence.knewAtSight && evidence.ifGuessed.right > 0,
+});
+
+export const freshAnswers = ({ asked }: Evidence) => Math.ceil(asked.length / TAG_LENGTH);

@@ -1,6 +1,7 @@
 import { PAPER_LENGTH } from '../bank';
 import { PASS_MARK } from '../exam/score';
-import { estimates, overallChance } from './estimate';
+import { estimates, GUESS, overallChance } from './estimate';
+import { freshAnswers } from './evidence';
 import { memoriesOf } from './learner';
 import type { Learner } from './learner';
 import { sumOf } from './lists';
@@ -15,10 +16,12 @@ export type Forecast =
       outlook: 'above' | 'straddling' | 'below';
     };
 
-const ENOUGH_EVIDENCE = 40;
+const ENOUGH_ANSWERS = 50;
+const MOST_FROM_A_SKILL = 3;
 /** Four results in five lie within this many standard deviations. */
 const Z_80 = 1.2816;
-const MODEL_ERROR = 2;
+/** The estimate's own standard deviation in marks, beside the luck of the paper. */
+const ERROR = { least: 1.7, perUnprovenMark: 0.08 };
 
 function outlookOf(low: number, high: number) {
   if (low >= PASS_MARK) return 'above';
@@ -27,14 +30,17 @@ function outlookOf(low: number, high: number) {
 
 /** The score on an unseen paper sat now, with the range that should hold it four times in five. */
 export function forecast(learner: Learner): Forecast {
-  const weight = sumOf(memoriesOf(learner), ({ evidence }) => evidence.weight);
-  if (weight < ENOUGH_EVIDENCE) {
-    return { isReady: false, answersNeeded: Math.ceil(ENOUGH_EVIDENCE - weight) };
-  }
-  const chance = overallChance(estimates(learner));
+  const answersNeeded =
+    ENOUGH_ANSWERS -
+    sumOf(memoriesOf(learner), one => Math.min(MOST_FROM_A_SKILL, freshAnswers(one.evidence)));
+  if (answersNeeded > 0) return { isReady: false, answersNeeded };
+
+  const all = estimates(learner);
+  const chance = Math.max(GUESS, overallChance(all));
   const mean = PAPER_LENGTH * chance;
-  const luck = mean * (1 - chance);
-  const margin = Z_80 * Math.sqrt(luck * (1 + PAPER_LENGTH / weight) + MODEL_ERROR ** 2);
+  const luck = Math.sqrt(mean * (1 - chance));
+  const unprovenMarks = sumOf(all, ({ skill, recency }) => skill.marks * (1 - recency));
+  const margin = Z_80 * Math.hypot(luck, ERROR.least + ERROR.perUnprovenMark * unprovenMarks);
   const low = Math.max(0, Math.ceil(mean - margin));
   const high = Math.min(PAPER_LENGTH, Math.floor(mean + margin));
   return { isReady: true, low, expected: Math.round(mean), high, outlook: outlookOf(low, high) };

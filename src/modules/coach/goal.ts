@@ -2,7 +2,6 @@ import { dayNumber, dayNumberOf } from './days';
 import { memoriesOf } from './learner';
 import type { Learner } from './learner';
 import { cardAtDawn, isDue } from './schedule';
-import type { Card } from './schedule';
 
 export interface Goal {
   /** Answers for today, and how many of them are still to give. */
@@ -29,11 +28,9 @@ const MEETING_SHARE = 0.6;
 const within = ({ least, most }: typeof NEW_A_DAY, value: number) =>
   Math.min(most, Math.max(least, value));
 
-export const awaitsRevisit = (card: Card) => card.visits === 1;
-
 interface Pace {
   outlook: Goal['outlook'];
-  /** The skills to meet today, and the fewest to revisit. */
+  /** The fewest skills to meet today, and to see for the second time. */
   meet: number;
   revisit: number;
 }
@@ -52,7 +49,7 @@ function paceFor(daysLeft: number | undefined, unmet: number, metOnce: number): 
   return {
     outlook: fits ? 'onTrack' : 'tooShort',
     meet: Math.min(unmet, within(NEW_A_DAY, Math.ceil(unmet / meetingDays))),
-    revisit: Math.min(metOnce, Math.ceil(revisits / daysLeft)),
+    revisit: fits ? Math.min(metOnce, Math.ceil(revisits / daysLeft)) : 0,
   };
 }
 
@@ -61,30 +58,32 @@ export function planDay(learner: Learner) {
   const { skills, now, examDate, answeredToday } = learner;
   const today = dayNumberOf(now);
   const daysLeft = examDate ? dayNumber(examDate) - today : undefined;
-  const isWanted = (card: Card) =>
-    isDue(card, today) || (daysLeft === 1 && awaitsRevisit(card) && card.day < today);
 
   const schedules = memoriesOf(learner).map(memory => memory.schedule);
   const atDawn = schedules.map(one => cardAtDawn(one, today)).filter(card => card !== undefined);
   const { outlook, meet, revisit } = paceFor(
     daysLeft,
     skills.length - atDawn.length,
-    atDawn.filter(awaitsRevisit).length,
+    atDawn.filter(card => card.visits === 1).length,
   );
-  const reviews = Math.max(revisit, Math.min(REVIEWS_A_DAY, atDawn.filter(isWanted).length));
+  const dueAtDawn = atDawn.filter(card => isDue(card, today)).length;
+  const reviews = Math.max(revisit, Math.min(REVIEWS_A_DAY, dueAtDawn));
   const runs = Math.ceil((reviews + meet * ANSWERS_TO_MEET) / RUN_LENGTH);
   const target = within(ANSWERS_A_DAY, runs * RUN_LENGTH);
 
   const goal: Goal = {
     target,
     remaining: Math.max(0, target - answeredToday),
-    due: schedules.filter(({ card }) => isWanted(card)).length,
+    due: schedules.filter(({ card }) => isDue(card, today)).length,
     unmet: skills.length - schedules.length,
     daysLeft: outlook === 'datePassed' ? undefined : daysLeft,
     outlook,
   };
-  const metToday = schedules.length - atDawn.length;
-  return { goal, isWanted, stillToMeet: Math.max(0, meet - metToday) };
+  const left = (quota: number, visit: number) => {
+    const done = schedules.filter(({ card }) => card.day === today && card.visits === visit);
+    return Math.max(0, quota - done.length);
+  };
+  return { goal, stillToMeet: left(meet, 1), stillToRevisit: left(revisit, 2) };
 }
 
 export const todaysGoal = (learner: Learner): Goal => planDay(learner).goal;

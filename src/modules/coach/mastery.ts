@@ -2,19 +2,20 @@ import { TOPICS } from '../bank';
 import type { TopicId } from '../bank';
 import type { Skill } from '../course';
 import { dayNumberOf } from './days';
-import { estimates, GUESS, marksToGain, overallChance } from './estimate';
+import { estimates, knownShare, marksToGain, overallChance } from './estimate';
 import type { Learner } from './learner';
 import { rankedBy } from './lists';
 import { unlearntMembers } from './members';
 import type { SkillMemory } from './memory';
-import { isDue } from './schedule';
+import { isDue, returnsNextDay } from './schedule';
 
 export type Stage = 'new' | 'learning' | 'learnt';
 
 const GAINS_SHOWN = 3;
 /** In days. No single day's answers reach it. */
 const LEARNT_STABILITY = 7;
-const LEARNT_CREDIT = 1.1;
+/** What one fresh right answer earns, so neither remembered keys nor one lucky guess exceed it. */
+const LEARNT_EVIDENCE = 1;
 
 export const biggestGains = (learner: Learner) =>
   rankedBy(estimates(learner), marksToGain)
@@ -27,8 +28,7 @@ export function masteryByTopic(learner: Learner): { topic: TopicId; percent?: nu
   return TOPICS.map(topic => {
     const own = all.filter(({ skill }) => skill.topic === topic);
     if (!own.some(({ memory }) => memory)) return { topic };
-    const known = (overallChance(own) - GUESS) / (1 - GUESS);
-    return { topic, percent: Math.round(100 * Math.max(0, known)) };
+    return { topic, percent: Math.round(100 * knownShare(overallChance(own))) };
   });
 }
 
@@ -37,9 +37,10 @@ export function stageOf(skill: Skill, memory: SkillMemory | undefined, now: Date
   const { card } = memory.schedule;
   const isFamily = skill.kind === 'picture' || skill.kind === 'symbol';
   const isLearnt =
-    card.dueDay - card.day >= LEARNT_STABILITY &&
+    card.stability >= LEARNT_STABILITY &&
+    !returnsNextDay(card) &&
     !isDue(card, dayNumberOf(now)) &&
-    memory.evidence.credit >= LEARNT_CREDIT &&
+    memory.evidence.right > LEARNT_EVIDENCE &&
     !(isFamily && unlearntMembers(skill, memory.members).length);
   return isLearnt ? 'learnt' : 'learning';
 }

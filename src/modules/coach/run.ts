@@ -1,12 +1,13 @@
 import type { TopicId } from '../bank';
 import type { Skill } from '../course';
-import { daysSince } from './days';
+import { dayNumberOf, daysSince } from './days';
 import { estimates, marksToGain } from './estimate';
 import type { Estimate } from './estimate';
 import { NEW_PER_RUN, planDay, RUN_LENGTH } from './goal';
 import type { Learner } from './learner';
 import { rankedBy, sumOf } from './lists';
 import { unlearntMembers } from './members';
+import { awaitsRevisit, isDue } from './schedule';
 
 export type Focus = 'today' | 'weakest' | 'noCalculation' | TopicId;
 
@@ -17,7 +18,11 @@ export interface Assignment {
   members: string[];
 }
 
+type Met = Required<Estimate>;
+
 const ANSWERS_WHEN_NEW = 2;
+/** Without it, two runs of the weakest skills in a row would ask the same ten. */
+const SHORTEST_REST_DAYS = 1 / 24;
 
 function isInFocus({ kind, topic }: Skill, focus: Focus) {
   if (focus === 'today' || focus === 'weakest') return true;
@@ -34,38 +39,56 @@ function inTeachingOrder(unmet: Skill[]): Skill[] {
   return [...new Set(paths.flat())];
 }
 
-export function planRun(learner: Learner, focus: Focus): Assignment[] {
-  const { goal, isWanted, stillToMeet } = planDay(learner);
-  const pool = estimates(learner).filter(({ skill }) => isInFocus(skill, focus));
-  const worth = (one: Estimate) => {
-    const rest = daysSince(one.memory?.answeredAt ?? 0, learner.now) + 0.1;
-    return (marksToGain(one) * rest) / (rest + 2);
-  };
-  const met = rankedBy(
-    pool.filter(one => one.memory),
-    worth,
-  );
-  const isDueNow = ({ memory }: Estimate) =>
-    focus === 'weakest' || (memory && isWanted(memory.schedule.card));
-  const unmet = inTeachingOrder(pool.filter(one => !one.memory).map(one => one.skill));
+const isMet = (estimate: Estimate): estimate is Met => estimate.memory !== undefined;
 
-  const runsLeft = Math.max(1, Math.ceil(goal.remaining / RUN_LENGTH));
-  const reserved = focus === 'today' ? Math.min(NEW_PER_RUN, Math.ceil(stillToMeet / runsLeft)) : 0;
-  const due = met.filter(isDueNow).slice(0, RUN_LENGTH - reserved * ANSWERS_WHEN_NEW);
-  const room = RUN_LENGTH - due.length;
-  const opened = unmet.slice(0, Math.min(NEW_PER_RUN, Math.floor(room / ANSWERS_WHEN_NEW)));
-  const round = [
-    ...due.map(one => one.skill),
-    ...opened,
-    ...met
-      .filter(one => !due.includes(one))
-      .slice(0, room - opened.length * ANSWERS_WHEN_NEW)
-      .map(one => one.skill),
-    ...opened,
-  ];
-  return Array.from({ length: RUN_LENGTH }, () => round)
-    .flat()
-    .slice(0, RUN_LENGTH)
+const skillsOf = (some: Estimate[]) => some.map(({ skill }) => skill);
+
+function weakestRound(met: Met[], now: Date): Skill[] {
+  const hasRested = ({ memory }: Met) => daysSince(memory.answeredAt, now) >= SHORTEST_REST_DAYS;
+  return skillsOf(rankedBy(met, one => Number(hasRested(one)) - one.chance));
+}
+
+/** Due skills, then new ones, then weak ones, and the new ones again after that short gap. */
+function coachedRound(pool: Estimate[], learner: Learner): Skill[] {
+  const { now } = learner;
+  const today = dayNumberOf(now);
+  const { goal, stillToMeet, stillToRevisit } = planDay(learner);
+  // Spread over the day's runs, so that a long queue of due skills cannot hold up the pace.
+  const shareOf = (quota: number) =>
+    Math.ceil(quota / Math.max(1, Math.ceil(goal.remaining / RUN_LENGTH)));
+
+  const met = rankedBy(
+    pool.filter(isMet),
+    one => marksToGain(one) * daysSince(one.memory.answeredAt, now),
+  );
+  const opensNone = goal.outlook === 'examDay' && met.length >= RUN_LENGTH;
+  const unmet = opensNone ? [] : skillsOf(pool.filter(one => !isMet(one)));
+  const next = inTeachingOrder(unmet).slice(0, NEW_PER_RUN);
+  const reserved = Math.min(next.length, shareOf(stillToMeet)) * ANSWERS_WHEN_NEW;
+
+  const revisits = met
+    .filter(({ memory }) => awaitsRevisit(memory.schedule.card, today))
+    .slice(0, shareOf(stillToRevisit));
+  const due = met.filter(({ memory }) => isDue(memory.schedule.card, today));
+  const reviews = [...new Set([...revisits, ...due])].slice(0, RUN_LENGTH - reserved);
+  const room = RUN_LENGTH - reviews.length;
+  const opened = next.slice(0, Math.floor(room / ANSWERS_WHEN_NEW));
+  const weak = met
+    .filter(one => !reviews.includes(one))
+    .slice(0, room - opened.length * ANSWERS_WHEN_NEW);
+  return [...skillsOf(reviews), ...opened, ...skillsOf(weak), ...opened];
+}
+
+export function planRun(learner: Learner, focus: Focus): Assignment[] {
+  const pool = estimates(learner).filter(({ skill }) => isInFocus(skill, focus));
+  const met = pool.filter(isMet);
+  const round =
+    focus === 'weakest' && met.length
+      ? weakestRound(met, learner.now)
+      : coachedRound(pool, learner);
+  // Too few skills to fill a run go round again.
+  return Array.from({ length: RUN_LENGTH }, (_, at) => round[at % round.length])
+    .filter(skill => skill !== undefined)
     .map(skill => ({
       skill,
       members: unlearntMembers(skill, learner.statuses[skill.id]?.memory.members),

@@ -1,4 +1,5 @@
 import { fsrs, Rating } from 'ts-fsrs';
+import type { FSRS } from 'ts-fsrs';
 import * as v from 'valibot';
 import { roundTo } from '../text';
 
@@ -20,12 +21,16 @@ export const scheduleShape = v.object({
   wrong: v.number(),
 });
 
-export type Card = v.InferOutput<typeof cardShape>;
+type Card = v.InferOutput<typeof cardShape>;
 type Schedule = v.InferOutput<typeof scheduleShape>;
 type Review = Omit<Schedule, 'card'>;
 
+const PARAMETERS = { request_retention: 0.8, maximum_interval: 60 };
 const GOOD_SHARE = 0.8;
 const HARD_SHARE = 0.6;
+const DAYS_AFTER_WRONG = 1;
+
+let scheduler: FSRS | undefined;
 
 function gradeOf({ right, wrong }: Review) {
   const share = right / (right + wrong);
@@ -40,9 +45,11 @@ function withAnswer(sofar: Review, day: number, isCorrect: boolean): Schedule {
     right: sofar.right + Number(isCorrect),
     wrong: sofar.wrong + Number(!isCorrect),
   };
-  const scheduler = fsrs();
+  scheduler ??= fsrs(PARAMETERS);
   const state = scheduler.next_state(before ?? null, restDays, gradeOf(review));
-  const interval = isCorrect ? scheduler.next_interval(state.stability, restDays) : 1;
+  const interval = isCorrect
+    ? scheduler.next_interval(state.stability, restDays)
+    : DAYS_AFTER_WRONG;
   const visits = (before?.visits ?? 0) + 1;
   return { ...review, card: { ...state, day, dueDay: day + interval, visits } };
 }
@@ -67,3 +74,7 @@ export const cardAtDawn = ({ card, before }: Schedule, today: number) =>
  * not put the skill out of reach until then.
  */
 export const isDue = (card: Card, today: number) => card.dueDay <= today || card.day > today + 1;
+
+export const awaitsRevisit = (card: Card, today: number) => card.visits === 1 && card.day < today;
+
+export const returnsNextDay = (card: Card) => card.dueDay - card.day === DAYS_AFTER_WRONG;

@@ -45,10 +45,11 @@ function firstServed(
 
 /** A skill with several slots is shared among them by the room that the other skills leave. */
 function frequencyAt(slot: number, skill: Skill, skills: readonly Skill[]) {
-  if (skill.slots.length === 1) return skill.marks;
+  const slots = skill.slots.filter(one => topicOfSlot(one) === skill.topic);
+  if (slots.length === 1) return skill.marks;
   const roomAt = (one: number) =>
     1 - sumOf(askedAt(one, skills), other => (other.slots.length === 1 ? other.marks : 0));
-  return (skill.marks * roomAt(slot)) / sumOf(skill.slots, roomAt);
+  return (skill.marks * roomAt(slot)) / sumOf(slots, roomAt);
 }
 
 function generalQuestions(sources: Sources): Question[] {
