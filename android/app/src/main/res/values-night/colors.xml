@@ -1,0 +1,4 @@
+<resources>
+  <color name="page">#0D112B</color>
+  <color name="accent">#B2EA47</color>
+</resources>

@@ -1,0 +1,17 @@
+<resources>
+  <style name="AppTheme" parent="Theme.AppCompat.DayNight.NoActionBar">
+    <item name="android:editTextBackground">@drawable/rn_edit_text_material</item>
+    <item name="android:navigationBarColor">@android:color/transparent</item>
+    <item name="android:statusBarColor">@android:color/transparent</item>
+    <item name="android:windowBackground">@color/page</item>
+    <item name="colorAccent">@color/accent</item>
+    <item name="colorPrimary">@color/navy</item>
+  </style>
+
+  <style name="BootTheme" parent="Theme.BootSplash">
+    <item name="bootSplashBackground">@color/navy</item>
+    <item name="bootSplashLogo">@drawable/bootsplash_logo</item>
+    <item name="darkContentBarsStyle">false</item>
+    <item name="postBootSplashTheme">@style/AppTheme</item>
+  </style>
+</resources>
