@@ -65,7 +65,7 @@ export const tables: Record<string, Table> = {
   breaker_trip_times: tripTimes('breaker', '配線用遮断器の定格電流'),
   fuse_melting_times: tripTimes('fuse', 'ヒューズの定格電流'),
   tools_by_method: { head: ['工事', '主な工具'], rows: toolsByMethod() },
-  tools_by_task: { head: ['作業', '使うもの（手順の順）'], rows: toolsByTask() },
+  tools_by_task: { head: ['作業', '使うもの'], rows: toolsByTask() },
   tool_purposes: {
     head: ['工具', '用途'],
     rows: Object.values(TOOLS).map(({ name, work }) => [name, work]),

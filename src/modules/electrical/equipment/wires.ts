@@ -28,7 +28,7 @@ const CABLES = {
   },
   CV: { name: '600V 架橋ポリエチレン絶縁ビニルシースケーブル', insulation: 'crossLinked' },
   CVT: {
-    name: '単心3本よりの 600V 架橋ポリエチレン絶縁ビニルシースケーブル',
+    name: '600V 架橋ポリエチレン絶縁ビニルシースケーブル（単心 3 本のより線）',
     insulation: 'crossLinked',
   },
   'EM-CE': {

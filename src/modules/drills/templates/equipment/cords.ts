@@ -42,10 +42,11 @@ const thinnestCord = defineTemplate({
   id: 'thinnest-cord',
   skill: SKILL,
   givens: v.object({ volts: v.picklist([100, 200]), watts: v.number() }),
-  roll: random =>
-    random.chance(0.75)
-      ? { volts: 100 as const, watts: 100 * random.int(4, 15) }
-      : { volts: 200 as const, watts: 200 * random.int(5, 20) },
+  roll(random) {
+    const amps = random.int(3, 20);
+    const volts = amps > 15 ? 200 : random.pick([100, 100, 200] as const);
+    return { volts, watts: volts * amps };
+  },
   ask({ volts, watts }) {
     const amps = ampsOf(watts, volts);
     const thinnest = thinnestCordFor(amps);
@@ -144,6 +145,7 @@ const sparePower = defineTemplate({
     const slips: Outcome[] = [
       [wattsAt100V(cord), '使用中の電熱器の分を引いていない。'],
       ...CORDS.map((one): Outcome => [spareOn(one), `許容電流を ${one.amps} A としている。`]),
+      [usedWatts, '追加できる分ではなく，使用中の電熱器の電力である。'],
       [spareOn(cord) / 2, '心線が 2 本でも，使える電力は半分にならない。'],
     ];
     return {

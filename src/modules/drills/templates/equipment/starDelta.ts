@@ -10,7 +10,7 @@ const QUANTITIES = {
     name: '始動電流',
     unit: 'A',
     directValues: [120, 150, 180, 210, 240, 270, 300, 360],
-    cause: '巻線の電流が {1}/{√3} になり，線電流が巻線の電流の √3 倍になることもなくなる。',
+    cause: '巻線の電流が {1}/{√3} になる上に，線電流も巻線の電流の √3 倍から 1 倍に減る。',
   },
   torque: {
     name: '始動トルク',
@@ -39,7 +39,7 @@ export const starStartTemplate = defineTemplate({
     const { windingVolts, lineAmps, [quantity]: divisor } = STAR_START_DIVISORS;
     const share = divisor === BY_HAND.root3 ? '{1}/{√3}' : `{1}/{${divisor}}`;
     return {
-      stem: `Δ結線のまま全電圧始動すると，${name}が ${direct} ${unit} になる三相かご形誘導電動機がある。スターデルタ始動で始動した直後の，その値［${unit}］は。`,
+      stem: `Δ結線のまま全電圧始動すると，${name}が ${direct} ${unit} になる三相かご形誘導電動機がある。スターデルタ始動にしたとき，Y結線での${name}［${unit}］は。`,
       ...numericOptions(
         [direct / divisor, `全電圧始動の ${share} である。`],
         [

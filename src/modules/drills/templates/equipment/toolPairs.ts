@@ -66,7 +66,7 @@ const USED: Record<Method, Tool[]> = {
 const FOREIGN: Record<Method, Tool[]> = {
   metalConduit: ['resin_pipe_cutter', 'wire_tensioner'],
   resinConduit: ['pipe_bender', 'threader'],
-  flexibleConduit: ['resin_pipe_cutter', 'pipe_bender'],
+  flexibleConduit: ['resin_pipe_cutter', 'wire_tensioner'],
   metalRaceway: ['resin_pipe_cutter', 'threader', 'pipe_bender', 'pipe_cutter'],
   lightingDuct: ['resin_pipe_cutter', 'threader', 'pipe_bender', 'wire_tensioner'],
   busDuct: ['torch', 'pipe_bender', 'resin_pipe_cutter'],

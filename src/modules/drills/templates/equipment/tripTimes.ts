@@ -67,6 +67,7 @@ const longestTime = defineTemplate({
       point: '電流が定格の何倍かと，定格電流の区分とで，時間の限度が決まる。',
       working: [
         say`流れている電流は，定格電流の ${amps} ÷ ${ratingA} = ${times[overload]} 倍。`,
+        `区分は，流れた電流ではなく，定格電流の ${ratingA} A で選ぶ。`,
         `定格電流が ${tripBandName(band)}の${name}は，${times[overload]} 倍の電流で ${band.minutes[overload]} 分以内に${acts}しなければならない。`,
       ],
       ...teaching(device, ratingA, overload),
@@ -95,7 +96,7 @@ const leastCurrent = defineTemplate({
         at(TRIP_RULES.fuse.times.held, 'ヒューズが耐えなければならない倍率である'),
         at(TRIP_RULES.breaker.times.held, `この電流で${acts}してはならない`),
       ]),
-      point: `${name}は，定格電流の ${times.slight} 倍から${acts}までの時間が決められている。`,
+      point: `${name}に時間内の${acts}が求められるのは，定格電流の ${times.slight} 倍からである。`,
       working: [say`${ratingA} × ${times.slight} = ${ratingA * times.slight} A`],
       ...teaching(device, ratingA, 'slight'),
     };

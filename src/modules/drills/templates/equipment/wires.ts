@@ -13,7 +13,8 @@ import { keysOf, rowOf } from '../installation/keys';
 import { crossed } from './crossed';
 import { wireAndCableFigure } from './figures';
 
-export const fullName = (code: WireCode) => `${WIRE_TYPES[code].name}（${code}）`;
+export const fullName = (code: WireCode) =>
+  `${WIRE_TYPES[code].name}（${code}）`.replace('）（', '，');
 
 const BURIAL_SOURCE = '電技解釈 第120条';
 
@@ -25,7 +26,7 @@ function burialVerdict(code: WireCode): string {
 }
 
 const ROUTES = {
-  lamp: '敷地内の屋外灯まで，電線を波付硬質合成樹脂管（FEP）に収めて地中に埋設する。',
+  lamp: '敷地内の屋外灯まで，電線を波付硬質合成樹脂管に収めて地中に埋設する。',
   store: '母屋から物置まで，電線をトラフに収めて直接埋設式で施設する。',
 };
 
@@ -42,7 +43,7 @@ const buriedWire = oddOneOut({
     words: ['**使用できる**', '使用できない'],
     point: '地中に埋設できる電線は，ケーブルだけである。',
     working: [
-      'ケーブルは，絶縁物の外側をシース（外装）で包んであり，土の中の水分や外傷に強い。',
+      'VVF，VVR，CV などのケーブルは，絶縁物の外側をシース（外装）で包んであり，土の中の水分や外傷に強い。',
       '名称が「絶縁電線」で終わるものにはシースがない。管やトラフに収めても，地中には使えない。',
     ],
     remember: '地中はケーブル。「屋外用」「引込用」という名前に惑わされない。',
@@ -117,7 +118,7 @@ const wireCode = defineTemplate({
       remember: isCable(code)
         ? 'V はビニル，E はポリエチレン，C は架橋ポリエチレン。絶縁物，シース，形の順に並ぶ。'
         : 'I は屋内，O は屋外，D は引込み，H は耐熱，EM は環境に配慮した材料。',
-      source: 'JIS C 0303',
+      source: '電気技術者試験センター 公表問題・解答（2022年上期～2024年下期）',
     };
   },
 });
