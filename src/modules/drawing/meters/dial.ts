@@ -38,7 +38,7 @@ export const dialSymbolChoice = (symbol: DialSymbol) =>
 export const dialSymbolPair = (movement: MeterMovement, posture: MeterPosture) =>
   lineArt(STEM_WIDTH, 76, symbolAt([120, 38], movement, 1.4), symbolAt([220, 38], posture, 1.4));
 
-export interface Dial {
+interface Dial {
   unit: 'V' | 'A';
   fullScale: number;
   movement: MeterMovement;

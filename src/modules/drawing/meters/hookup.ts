@@ -4,7 +4,7 @@ import { circle, join, lineArt, PAPER, STRESS } from '../svg';
 import type { Svg } from '../svg';
 import { tag } from './canvas';
 
-export interface PlacedMeter {
+interface PlacedMeter {
   letter: string;
   hookup: MeterHookup;
   /** Written under the circuit. */

@@ -1,4 +1,4 @@
-export interface Clamping {
+interface Clamping {
   /** For each wire of the circuit, the neutral included, whether it passes through the jaws. */
   wires: readonly boolean[];
   earthWire: boolean;

@@ -1,4 +1,4 @@
-export interface CircuitVoltage {
+interface CircuitVoltage {
   /** 使用電圧: between the wires. */
   workingV: number;
   toEarthV: number;

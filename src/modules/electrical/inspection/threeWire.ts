@@ -4,7 +4,7 @@ import type { BothSides } from '../distribution';
 /** From either outer wire to the neutral. */
 export const THREE_WIRE_HALF_V = 100;
 
-export type ThreeWirePoint = 'black' | 'white' | 'red' | 'earth';
+type ThreeWirePoint = 'black' | 'white' | 'red' | 'earth';
 
 /** A swapped outer wire has changed places with the white one at the supply. */
 export type ThreeWireFault = 'whiteOpen' | 'blackOpen' | 'redOpen' | 'blackSwapped' | 'redSwapped';

@@ -82,7 +82,7 @@ export const OTHER_PRODUCTS: readonly ProductKind[] = [
   { name: '電線管の附属品', examples: ['25 mm の電線管用のカップリング'] },
   {
     name: '線ぴ，フロアダクト',
-    examples: ['幅 40 mm の鋼製の金属製線ぴ', '幅 50 mm のフロアダクト'],
+    examples: ['幅 40 mm の金属製線ぴ（鋼製）', '幅 50 mm のフロアダクト'],
   },
   { name: 'ケーブル配線用スイッチボックス', examples: ['樹脂製のケーブル配線用スイッチボックス'] },
   {

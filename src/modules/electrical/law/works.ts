@@ -1,5 +1,5 @@
 /** A job on 一般用電気工作物, and the words of the law that decide it. */
-export interface ElectricalJob {
+interface ElectricalJob {
   job: string;
   rule: string;
 }

@@ -8,7 +8,7 @@ export const CIRCUITS = {
   threePhase200: { name: '三相3線式 200 V（対地電圧 200 V）の回路', workingV: 200, toEarthV: 200 },
   threePhase400: { name: '三相4線式 400 V（対地電圧 230 V）の回路', workingV: 400, toEarthV: 230 },
 };
-export type CircuitId = keyof typeof CIRCUITS;
+type CircuitId = keyof typeof CIRCUITS;
 
 const { workingV, toEarthV } = INSULATION_BOUNDS;
 

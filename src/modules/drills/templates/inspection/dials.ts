@@ -54,7 +54,9 @@ const teaching = (shown: MeterMovement, placed?: MeterPosture) => ({
   ],
   remember: 'U字の磁石は可動コイル形で直流用。コイルに鉄の棒は可動鉄片形で，主に交流用。',
   explanationFigure: dialLegendFigure(placed ? [shown, placed] : [shown]),
-  source: publishedPaper('2024年上期，2025年上期'),
+  source: shown.startsWith('moving')
+    ? publishedPaper('2022年上期，2024年上期，2025年上期')
+    : '愛知県総合教育センター「動作原理の区別」',
 });
 
 const readPair = defineTemplate({

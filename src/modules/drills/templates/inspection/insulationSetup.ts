@@ -4,7 +4,6 @@ import { CHOICE_WIDTH } from '../../../drawing/meters';
 import { insulationSetupFor } from '../../../electrical';
 import type { InsulationSetup, InsulationTarget } from '../../../electrical';
 import { defineTemplate } from '../../template';
-import { oddOneOut } from '../distribution/oddOneOut';
 import { keysOf, rowOf } from '../installation/keys';
 import { crossed } from './crossed';
 import { insulationGuideFigure, insulationTestFigure } from './figures';
@@ -34,6 +33,10 @@ function spoilt(wanted: InsulationTarget, slips: readonly Aspect[]): InsulationS
     loadIn: loadIn !== slips.includes('loadIn'),
   };
 }
+
+/** In the drawn test to earth, the lamp carries the voltage round a switch that is left off. */
+const plainSlips = (wanted: InsulationTarget) =>
+  ASPECTS.filter(one => one !== 'switchOn' || wanted === 'betweenWires');
 
 const slipReasons = (wanted: InsulationTarget): Record<Aspect, string> => ({
   leads: `${TARGETS[spoilt(wanted, ['leads']).leads]}を測るつなぎ方である。`,
@@ -68,13 +71,12 @@ const pickDrawing = defineTemplate({
   id: 'insulation-setup-drawn',
   skill: SKILL,
   givens: v.object({ target, decoys: v.array(v.array(aspect)) }),
-  roll: random => ({
-    target: random.pick(keysOf(TARGETS)),
-    decoys: random.sample(
-      ASPECTS.flatMap(one => [[one], ASPECTS.filter(other => other !== one)]),
-      3,
-    ),
-  }),
+  roll(random) {
+    const wanted = random.pick(keysOf(TARGETS));
+    const singles = plainSlips(wanted).map(one => [one]);
+    const doubles = ASPECTS.map(one => ASPECTS.filter(other => other !== one));
+    return { target: wanted, decoys: random.sample([...singles, ...doubles], 3) };
+  },
   ask({ target: wanted, decoys }) {
     const option = (slips: Aspect[]): Option => {
       const setup = spoilt(wanted, slips);
@@ -97,10 +99,10 @@ const mendDrawing = defineTemplate({
   id: 'insulation-setup-mend',
   skill: SKILL,
   givens: v.object({ target, slip: v.optional(aspect) }),
-  roll: random => ({
-    target: random.pick(keysOf(TARGETS)),
-    slip: random.pick([...ASPECTS, undefined]),
-  }),
+  roll(random) {
+    const wanted = random.pick(keysOf(TARGETS));
+    return { target: wanted, slip: random.pick([...plainSlips(wanted), undefined]) };
+  },
   ask({ target: wanted, slip }) {
     const names = { leads: 'リード線のつなぎ先', switchOn: '点滅器の入切', loadIn: '電球の有無' };
     const proper = setupWords(insulationSetupFor(wanted));
@@ -122,11 +124,8 @@ const mendDrawing = defineTemplate({
     return {
       stem: `${situation(wanted)}図のように準備したときの判断として，適切なものは。`,
       figure: insulationTestFigure(spoilt(wanted, slip ? [slip] : [])),
-      ...oddOneOut(
-        [...ASPECTS, 'none' as const],
-        one => one === (slip ?? 'none'),
-        one => option(one === 'none' ? undefined : one),
-      ).options,
+      key: option(slip),
+      wrong: [...ASPECTS, undefined].filter(one => one !== slip).map(option),
       ...teaching(wanted),
     };
   },

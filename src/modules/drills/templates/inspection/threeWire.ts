@@ -147,7 +147,7 @@ const diagnosis = defineTemplate({
     const { text, effect } = FAULTS[faulty.fault];
     const alt = `単相3線式の回路。${symptomOf(faulty)} が加わっている`;
     return {
-      stem: `${SUPPLY}機器の調子がおかしいので電圧を測ると，図の値であった。原因として，最も適切なものは。`,
+      stem: `${SUPPLY}機器の調子がおかしいので電圧を測ると，図の値であった。原因として，最も適切なものは。\nただし，故障は1か所で，図には示していないものとする。`,
       figure: { image: threeWireLoads(faulty, false), alt },
       key: option(faulty.fault),
       wrong: decoys.map(option),

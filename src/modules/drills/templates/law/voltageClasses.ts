@@ -49,7 +49,7 @@ const classOfVoltage = oddOneOut({
   rollSetup: random => random.pick(['low', 'low', 'high', 'high', 'extraHigh'] as const),
   candidates: () =>
     keysOf(CURRENT_KINDS).flatMap(current =>
-      [400, 600, 650, 700, 750, 1500, 6600, 7000, 7500, 10000].map(volts => ({ current, volts })),
+      [400, 600, 650, 700, 750, 1500, 6600, 7000, 7500, 9000].map(volts => ({ current, volts })),
     ),
   judge({ current, volts }, wanted) {
     const found = voltageClassOf(current, volts);
