@@ -41,15 +41,22 @@ const teaching = () => ({
   source: '電技省令 第2条',
 });
 
+/** A voltage far from the class's bounds would stand out by its size alone. */
+const NEAR_BOUNDS: Record<VoltageClass, number[]> = {
+  low: [400, 600, 650, 700, 750, 800, 900],
+  high: [600, 650, 700, 750, 800, 6600, 7000, 7500],
+  extraHigh: [3300, 6600, 7000, 7500, 9000],
+};
+
 const classOfVoltage = oddOneOut({
   id: 'voltage-in-class',
   skill: SKILL,
   setup: rowOf(VOLTAGE_CLASSES),
   work: v.object({ current: rowOf(CURRENT_KINDS), volts: v.number() }),
   rollSetup: random => random.pick(['low', 'low', 'high', 'high', 'extraHigh'] as const),
-  candidates: () =>
+  candidates: (_, wanted) =>
     keysOf(CURRENT_KINDS).flatMap(current =>
-      [400, 600, 650, 700, 750, 1500, 6600, 7000, 7500, 9000].map(volts => ({ current, volts })),
+      NEAR_BOUNDS[wanted].map(volts => ({ current, volts })),
     ),
   judge({ current, volts }, wanted) {
     const found = voltageClassOf(current, volts);
