@@ -49,7 +49,7 @@ describe('when the plan can serve every skill', () => {
     const asked = all.flat();
     const share = skill => asked.filter(({ id }) => id === skill.id).length / all.length;
     expect(
-      syllabus.filter(skill => !share(skill) || Math.abs(share(skill) - skill.marks) > 0.15),
+      syllabus.filter(skill => !share(skill) || Math.abs(share(skill) - skill.marks) > 0.12),
     ).toEqual([]);
   });
 });

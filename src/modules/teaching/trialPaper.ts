@@ -18,6 +18,7 @@ interface Sources {
 const PHOTO_SLOTS = [16, 17, 18];
 /** Questions 31–40 and 41–50 each have their own skills. */
 const BLOCK_LENGTH = 10;
+const FITTING_ROUNDS = 12;
 
 const isSurvey = (skill: Skill) => skill.id.startsWith('survey-');
 const groupOf = (skill: Skill) => (isSurvey(skill) ? 'survey' : skill.kind);
@@ -43,20 +44,34 @@ function firstServed(
   return undefined;
 }
 
-/** A skill with several slots is shared among them by the room that the other skills leave. */
-function frequencyAt(slot: number, skill: Skill, skills: readonly Skill[]) {
-  const slots = skill.slots.filter(one => topicOfSlot(one) === skill.topic);
-  if (slots.length === 1) return skill.marks;
-  const roomAt = (one: number) =>
-    1 - sumOf(askedAt(one, skills), other => (other.slots.length === 1 ? other.marks : 0));
-  return (skill.marks * roomAt(slot)) / sumOf(slots, roomAt);
+/**
+ * How often a skill is asked at one slot. Its marks are shared among its slots by proportional
+ * fitting, until every slot holds about one question.
+ */
+function fitFrequencies(skills: readonly Skill[]) {
+  const pulls = new Map<number, number>();
+  const pull = (slot: number) => pulls.get(slot) ?? 1;
+  const frequencyAt = (slot: number, { marks, slots, topic }: Skill) =>
+    (marks * pull(slot)) / sumOf(slots, one => (topicOfSlot(one) === topic ? pull(one) : 0));
+
+  const rivals = Array.from({ length: FIRST_PLAN_QUESTION - 1 }, (_, at) =>
+    askedAt(at + 1, skills),
+  );
+  for (let round = 0; round < FITTING_ROUNDS; round++) {
+    rivals.forEach((some, at) => {
+      const slot = at + 1;
+      pulls.set(slot, pull(slot) / sumOf(some, skill => frequencyAt(slot, skill)));
+    });
+  }
+  return frequencyAt;
 }
 
 function generalQuestions(sources: Sources): Question[] {
   const { skills, random } = sources;
+  const frequencyAt = fitFrequencies(skills);
   const paper: Question[] = [];
   for (let slot = 1; slot < FIRST_PLAN_QUESTION; slot++) {
-    const candidates = byLot(askedAt(slot, skills), one => frequencyAt(slot, one, skills), random);
+    const candidates = byLot(askedAt(slot, skills), one => frequencyAt(slot, one), random);
     const wishesFor = ({ members }: Skill) =>
       PHOTO_SLOTS.includes(slot)
         ? { members: random.shuffle(members.filter(member => member.startsWith('pic_'))) }
