@@ -1,4 +1,4 @@
-import { familyOf } from '../drawing/symbols';
+import { familyOf, suffixesOf } from '../drawing/symbols';
 import type { Kind, Outlet } from '../drawing/symbols';
 import { unique } from '../wiring';
 import { CONDUIT_TYPES, WIRE_TYPES } from './materials';
@@ -56,21 +56,40 @@ const PICTURES: Partial<Record<Kind, string>> = {
   earth: 'pic_earth_rod',
 };
 
-/** The end of its picture's id, or undefined for a receptacle that no picture shows. */
+/** The suffixes of the very receptacle that each picture shows. */
+export const PICTURED_OUTLETS: Record<string, Outlet> = {
+  pic_receptacle_single: {},
+  pic_receptacle_double: { outlets: 2 },
+  pic_receptacle_e: { earthing: 'E' },
+  pic_receptacle_e_double: { outlets: 2, earthing: 'E' },
+  pic_receptacle_et: { earthing: 'ET' },
+  pic_receptacle_et_double: { outlets: 2, earthing: 'ET' },
+  pic_receptacle_eet: { earthing: 'EET' },
+  pic_receptacle_eet_double: { outlets: 2, earthing: 'EET' },
+  pic_receptacle_20a_125v: { amps: 20 },
+  pic_receptacle_20a_125v_e: { amps: 20, earthing: 'E' },
+  pic_receptacle_15a_250v_e: { volts: 250, earthing: 'E' },
+  pic_receptacle_20a_250v_e: { amps: 20, volts: 250, earthing: 'E' },
+  pic_receptacle_three_phase_e: { poles: 3, volts: 250, earthing: 'E' },
+  pic_receptacle_twist: { poles: 3, volts: 250, lock: 'T', earthing: 'E' },
+  pic_receptacle_locking: { lock: 'LK' },
+  pic_receptacle_weatherproof: { outlets: 2, lock: 'LK', earthing: 'EET', weatherproof: true },
+  pic_receptacle_el: { outlets: 2, earthing: 'E', leakageBreaker: true },
+};
+
+const suffixText = (outlet: Outlet) => suffixesOf({ kind: 'receptacle', outlet }).join(' ');
+
+/** The picture of a three-phase face does not tell its rating. */
+function exactOutletPicture(outlet: Outlet) {
+  const told = suffixText(outlet.poles ? { ...outlet, amps: undefined } : outlet);
+  return Object.entries(PICTURED_OUTLETS).find(([, one]) => suffixText(one) === told)?.[0];
+}
+
+/** Its own picture, or that of its type. Undefined for a receptacle that no picture shows. */
 function outletPicture(outlet: Outlet): string | undefined {
-  const { outlets, amps, volts, poles, lock, earthing } = outlet;
-  if (outlet.weatherproof) return 'weatherproof';
-  if (outlet.leakageBreaker) return 'el';
-  if (lock === 'LK') return 'locking';
-  if (poles && earthing === 'E') return lock ? 'twist' : 'three_phase_e';
-  if (poles || lock) return undefined;
-  if (amps === 20 && !volts && !earthing && !outlets) return '20a_125v';
-  if (amps || volts) {
-    const pictured = earthing === 'E' && !outlets && (!amps || amps === 20);
-    return pictured ? `${amps ?? 15}a_${volts ?? 125}v_e` : undefined;
-  }
-  if (outlets === 3) return undefined;
-  return [earthing?.toLowerCase(), outlets && 'double'].filter(Boolean).join('_') || 'single';
+  if (outlet.weatherproof) return 'pic_receptacle_weatherproof';
+  if (outlet.leakageBreaker) return 'pic_receptacle_el';
+  return outlet.lock === 'LK' ? 'pic_receptacle_locking' : exactOutletPicture(outlet);
 }
 
 function breakerPictures(breaker: Omit<Breaker, 'amps'>, supply: Supply): string[] {
@@ -101,11 +120,11 @@ function kindPictures(kind: Kind, supply: Supply): string[] {
   return [PICTURES[kind] ?? []].flat();
 }
 
+const isToldBySuffixes = (kind: Kind) => kind === 'receptacle' || kind === 'receptacle_ceiling';
+
 function devicePictures(plan: Plan, device: Device): string[] {
   const { id, kind, outlet = {} } = device;
-  if (kind === 'receptacle' || kind === 'receptacle_ceiling') {
-    return [outletPicture(outlet) ?? []].flat().map(name => `pic_receptacle_${name}`);
-  }
+  if (isToldBySuffixes(kind)) return [outletPicture(outlet) ?? []].flat();
   if (isPulledTube(plan, device)) return ['pic_fluorescent_pull_switch'];
   if (kind.startsWith('fluorescent')) return ['pic_fluorescent_fixture'];
   return kindPictures(kind, supplyAt(plan, id).supply);
@@ -136,3 +155,53 @@ export function picturesOf(plan: Plan, id: string): string[] {
       return [];
   }
 }
+
+function isDeviceAsPictured(plan: Plan, device: Device): boolean {
+  const { kind, detail, outlet = {} } = device;
+  if (isToldBySuffixes(kind)) return !!exactOutletPicture(outlet);
+  // On a floor, the poles of a breaker are not printed.
+  if (isBreakerKind(kind)) return kind === 'motor_breaker';
+  const details: Partial<Record<Kind, boolean>> = {
+    receptacle_floor: suffixText(outlet) === '2',
+    fluorescent_wall: isPulledTube(plan, device),
+    remote_selector: detail === '6',
+    level_electrode: detail === '3',
+    starter_button_lamp: false,
+    transformer: false,
+  };
+  return details[kind] ?? true;
+}
+
+/** The picture that agrees with a symbol and its suffixes in all but the rated current. */
+export function exactPictureOf(plan: Plan, id: string): string | undefined {
+  const target = targetOf(plan, id);
+  if (target.type === 'run' || target.type === 'gang') return undefined;
+  const [picture] = picturesOf(plan, id);
+  const threeWire = supplyAt(plan, id).supply === '1p3w';
+  const differs =
+    (target.type === 'device' && !isDeviceAsPictured(plan, target.device)) ||
+    (target.type === 'breaker' && threeWire && !target.breaker.neutralLoss) ||
+    (picture === PICTURES.meter && !threeWire);
+  return differs ? undefined : picture;
+}
+
+/** What could be defended as well, wherever a picture is right. */
+const AKIN: Record<string, string[]> = {
+  pic_pendant: ['pic_key_socket', 'pic_pull_socket', 'pic_waterproof_socket'],
+  pic_ceiling_light: ['pic_fluorescent_fixture', 'pic_fluorescent_pull_switch'],
+  pic_fluorescent_fixture: ['pic_ceiling_light'],
+  pic_fluorescent_pull_switch: ['pic_wall_light'],
+  pic_switch_weatherproof: ['pic_switch_single_pole'],
+  pic_remote_switch: ['pic_remote_selector'],
+  pic_remote_selector: ['pic_remote_switch'],
+  pic_receptacle_floor: ['pic_receptacle_single', 'pic_receptacle_double'],
+  pic_receptacle_weatherproof: ['pic_receptacle_eet'],
+  pic_outlet_box: ['pic_concrete_box'],
+  pic_mccb_3p: ['pic_motor_breaker'],
+  pic_magnetic_starter: ['pic_magnetic_contactor', 'pic_knife_switch', 'pic_box_switch'],
+  pic_time_switch: ['pic_timer'],
+};
+
+/** The pictures and all that are akin to them. None of these may be a wrong choice. */
+export const withAkin = (pictures: readonly string[]) =>
+  pictures.flatMap(picture => [picture, ...(AKIN[picture] ?? [])]);

@@ -5,6 +5,7 @@ import { equipmentTemplates } from './equipment';
 import { inspectionTemplates } from './inspection';
 import { installationTemplates } from './installation';
 import { lawTemplates } from './law';
+import { planObjectTemplates } from './planObjects';
 import { rearWiringTemplates } from './rearWiring';
 import { theoryTemplates } from './theory';
 import { wiringTemplates } from './wiring';
@@ -19,4 +20,5 @@ export const TEMPLATES: Template[] = [
   ...diagramTemplates,
   ...wiringTemplates,
   ...rearWiringTemplates,
+  ...planObjectTemplates,
 ];

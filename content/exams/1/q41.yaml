@@ -1,0 +1,3 @@
+skill: box-sleeve-count
+template: box-sleeve-count
+position: ハ

@@ -1,0 +1,3 @@
+skill: box-sleeve-marks
+template: box-sleeve-marks
+position: ロ

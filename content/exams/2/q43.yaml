@@ -1,0 +1,3 @@
+skill: box-connector-count
+template: box-connector-count
+position: イ

@@ -1,0 +1,3 @@
+skill: cable-for-run
+template: cable-for-run
+position: ハ

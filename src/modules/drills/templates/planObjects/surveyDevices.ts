@@ -1,0 +1,120 @@
+import { sheetOf } from '../../../drawing/plan';
+import { around, centreOf, grown, holds } from '../../../drawing/plan/regions';
+import { inventoryOf, perPlan, PICTURED_OUTLETS, picturesOf, withAkin } from '../../../plan';
+import type { Plan } from '../../../plan';
+import { unique } from '../../../wiring';
+import type { Setting } from '../../template';
+import { MOTOR_CONTROLS, sketchOf, SWITCHES } from './families';
+import { survey, unmarked } from './forms';
+import { SYMBOL_SOURCE } from './picks';
+import { picturedDevices, placesOf, roomsOf } from './rooms';
+import { candidate } from './sorting';
+import type { Candidate, Sorting } from './sorting';
+
+type Finder = Setting['item'];
+
+const symbolWords = (picture: string, item: Finder) =>
+  `図記号は「${sketchOf(picture, item)?.words}」`;
+
+/** Those of the pictures that the plan plainly has, or plainly has not. */
+export function surveyed(plan: Plan, pictures: string[], item: Finder): Candidate[] {
+  const { pictures: sure, doubtful } = inventoryOf(plan);
+  const possible = withAkin([...sure, ...doubtful]);
+  return pictures.flatMap(picture => {
+    const places = placesOf(plan, picture);
+    if (!places && possible.includes(picture)) return [];
+    const verdict = places ? `${places}にある。` : 'この配線図のどこにもない。';
+    return candidate(item(picture), !!places, `${symbolWords(picture, item)}で，${verdict}`);
+  });
+}
+
+const teaching = (key: Candidate, area: string, item: Finder) => ({
+  point: `${key.name}は，${area}に${key.fits ? 'ある' : 'ない'}。`,
+  working: [
+    `まず，器具を見分ける。${key.name}は，${item(key.picture).clue}`,
+    `次に，図記号に直して探す。${key.reason}`,
+    `ほかの三つの図記号は，どれも${area}に${key.fits ? 'ない' : 'ある'}。`,
+  ],
+  explanationFigure: sketchOf(key.picture, item)?.figure,
+  source: SYMBOL_SOURCE,
+});
+
+const deviceSurvey = (skill: string, noun: string, family: object, remember: string) =>
+  survey({ skill }, (plan, item) => ({
+    candidates: surveyed(plan, Object.keys(family), item),
+    askFit: `次の${noun}のうち，この配線図で使用されているものは。`,
+    askMisfit: `次の${noun}のうち，この配線図で使用されていないものは。`,
+    teach: key => ({ ...teaching(key, 'この配線図', item), remember }),
+  }));
+
+/** A symbol this near a room, on the far side of its wall, could be taken to be in it. */
+const ROOM_MARGIN = 30;
+const CROP = { narrowest: 304, widest: 440, lowest: 228 };
+
+/** A plain switch or a dimmer has near relatives that no picture shows. */
+const PLAINLY_ABSENT = Object.keys({ ...SWITCHES, ...MOTOR_CONTROLS })
+  .filter(picture => picture !== 'pic_switch_single_pole' && picture !== 'pic_dimmer')
+  .concat('pic_pull_box', 'pic_downlight', 'pic_exit_sign');
+
+/** The rooms that a name picks out, and whose crop can be read on a phone. */
+const askableRooms = perPlan(plan =>
+  roomsOf(plan).flatMap(room => {
+    const reach = grown(room.box, ROOM_MARGIN);
+    const width = Math.max(CROP.narrowest, reach.width, reach.height);
+    const focus = around(centreOf(reach), width, Math.max(CROP.lowest, reach.height));
+    const hasTwin = roomsOf(plan).some(other => other !== room && other.place === room.place);
+    if (!room.isNamed || hasTwin || width > CROP.widest || !holds(sheetOf(plan), focus)) return [];
+    const near = plan.devices.filter(({ at }) => holds(reach, around(at, 0)));
+    const possible = withAkin(near.flatMap(({ id }) => picturesOf(plan, id)));
+    return {
+      place: room.place,
+      focus,
+      present: unique(picturedDevices(plan).flatMap(one => (one.room === room ? one.picture : []))),
+      absent: PLAINLY_ABSENT.filter(picture => !possible.includes(picture)),
+    };
+  }),
+);
+
+const roomSurvey = unmarked({ skill: 'survey-materials', id: 'survey-room' }, ({ plan, item }) => {
+  if (!plan) return {};
+  const sortings = askableRooms(plan).map(
+    ({ place, focus, present, absent }): [string, Sorting] => {
+      const judged = (fits: boolean) => (picture: string) =>
+        candidate(
+          item(picture),
+          fits,
+          `${symbolWords(picture, item)}で，${place}に${fits ? 'ある' : 'はない'}。`,
+        );
+      const drawn = present.filter(picture => sketchOf(picture, item));
+      return [
+        place,
+        {
+          candidates: [...drawn.map(judged(true)), ...absent.map(judged(false))],
+          askMisfit: `この配線図の${place}の中で，使用されていないものは。`,
+          teach: key => ({
+            ...teaching(key, place, item),
+            remember: '部屋を指定されたら，その壁の内側だけを探す。ほかの部屋にあっても数えない。',
+            plan: { sheet: plan.id, focus },
+          }),
+        },
+      ];
+    },
+  );
+  return Object.fromEntries(sortings);
+});
+
+export const deviceSurveys = [
+  deviceSurvey(
+    'survey-switches',
+    'スイッチ',
+    { ...SWITCHES, ...MOTOR_CONTROLS },
+    '図面を端から読まず，選択肢を傍記（3，4，H，L，D，2P）に直してから探す。',
+  ),
+  deviceSurvey(
+    'survey-receptacles',
+    'コンセント',
+    PICTURED_OUTLETS,
+    'E は穴，ET はねじ，EET は両方。口数と定格まで同じものを探す。',
+  ),
+  roomSurvey,
+];

@@ -1,0 +1,72 @@
+import type { Plan } from '../../../plan';
+import type { Setting } from '../../template';
+import { keysOf } from '../installation/keys';
+import { survey } from './forms';
+import { GEAR } from './gear';
+import { JOBS } from './jobs';
+import { runName } from './rooms';
+import { USED_ON, worksOn } from './site';
+import { candidate } from './sorting';
+import type { Candidate, Sorting } from './sorting';
+import { surveyed } from './surveyDevices';
+import { listed, neverUsedBy, usedBy, WORKS } from './works';
+import type { Gear, Work } from './works';
+
+const isPiped = (work: Work) => !!WORKS[work].ownParts.enclose;
+
+/** The conduits, and the trough, that no run of the plan is in. */
+export const absentWorks = (plan: Plan) =>
+  keysOf(WORKS).filter(work => isPiped(work) && !worksOn(plan).includes(work));
+
+export const absence = (work: Work) =>
+  `この配線図に，${WORKS[work].name}の配線（かっこの中が ${WORKS[work].code}）はない。`;
+
+/** A tool is only counted out when every work of the plan that takes tools never uses it. */
+function unusedWith(plan: Plan, absent: Work, gear: Gear) {
+  if (gear === 'parts') return listed(WORKS[absent].ownParts);
+  const present = worksOn(plan).filter(work => usedBy(work, gear).length);
+  return usedBy(absent, gear).filter(({ picture }) =>
+    present.every(work => neverUsedBy(work, gear).includes(picture)),
+  );
+}
+
+function candidatesOn(plan: Plan, gear: Gear, item: Setting['item']): Candidate[] {
+  const all = [
+    ...USED_ON[gear](plan).map(({ picture, job, run }) =>
+      candidate(item(picture), true, `${runName(plan, run)}で，${JOBS[job]}に使う。`),
+    ),
+    ...absentWorks(plan).flatMap(work =>
+      unusedWith(plan, work, gear)
+        .map(({ picture }) => item(picture))
+        .map(one => candidate(one, false, one.use + absence(work))),
+    ),
+    ...(gear === 'parts' ? surveyed(plan, ['pic_vvf_joint_box', 'pic_pull_box'], item) : []),
+  ];
+  return all.filter(one => all.find(({ id }) => id === one.id) === one);
+}
+
+const gearSurvey =
+  (gear: Gear) =>
+  (plan: Plan, item: Setting['item']): Sorting => {
+    const { noun, remember } = GEAR[gear];
+    const stem = (verb: string) => `この配線図の図記号と傍記から判断して，施工に${verb}${noun}は。`;
+    const piped = worksOn(plan).filter(isPiped);
+    return {
+      candidates: candidatesOn(plan, gear, item),
+      askFit: stem('**使用される**'),
+      askMisfit: stem('使用されることのない'),
+      teach: key => ({
+        point: `この配線図の工事では，${key.name}${key.fits ? 'を使う' : 'は使わない'}。`,
+        working: [
+          `傍記のかっこの中を拾うと，使われているのは${piped.map(work => WORKS[work].name).join('，')}である。`,
+          `${key.name}：${key.reason}`,
+        ],
+        remember,
+      }),
+    };
+  };
+
+export const gearSurveys = [
+  survey({ skill: 'survey-materials' }, gearSurvey('parts')),
+  survey({ skill: 'tools-for-plan-work', id: 'survey-tools' }, gearSurvey('tools')),
+];
