@@ -1,4 +1,4 @@
 skill: dc-current-division
 template: branch-current
-givens: { shape: ladder, ohms: [4, 8, 6, 12], volts: 96, target: 8 }
+givens: { shape: ladder, ohms: [6, 14, 30, 4], volts: 80, target: 14 }
 position: ロ

@@ -1,7 +1,7 @@
 skill: photo-breaker
 stem: |
   図に示す器具の名称は。
-  ただし，図の右側は，器具の銘板を拡大したものである。
+  ただし，図の右側は，この器具の銘板を示す。
 image: pic_elcb_2p
 choices:
   - text: モータブレーカ
