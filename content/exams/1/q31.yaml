@@ -1,0 +1,4 @@
+skill: plan-service-height
+template: plan-service-height-drop
+givens: { asks: eased }
+position: イ

@@ -1,0 +1,3 @@
+skill: symbol-switch
+template: symbol-switch-name
+position: ニ

@@ -1,0 +1,3 @@
+skill: symbol-luminaire
+template: symbol-luminaire-name
+position: ロ

@@ -1,0 +1,3 @@
+skill: receptacle-blade-pattern
+template: receptacle-blade-pattern-face
+position: ハ

@@ -1,0 +1,4 @@
+skill: symbol-appliance
+template: symbol-appliance-blank
+givens: { asks: suffix }
+position: ロ

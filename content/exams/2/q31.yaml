@@ -1,0 +1,3 @@
+skill: symbol-motor-control
+template: symbol-motor-control-name
+position: ハ

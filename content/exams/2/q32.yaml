@@ -1,0 +1,3 @@
+skill: symbol-cable
+template: symbol-cable-name
+position: イ

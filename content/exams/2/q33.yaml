@@ -1,0 +1,3 @@
+skill: symbol-breaker
+template: symbol-breaker-name
+position: ニ

@@ -1,0 +1,3 @@
+skill: minimum-conductors
+template: minimum-conductors
+position: ハ

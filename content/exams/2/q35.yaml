@@ -1,0 +1,3 @@
+skill: plan-earthing
+template: plan-earthing-class
+position: ニ

@@ -1,0 +1,3 @@
+skill: symbol-line-style
+template: symbol-line-style-name
+position: イ

@@ -1,0 +1,4 @@
+skill: symbol-receptacle
+template: symbol-receptacle-reading
+givens: { asks: mounting }
+position: ハ

@@ -1,0 +1,3 @@
+skill: symbol-conduit
+template: symbol-conduit-size
+position: ニ

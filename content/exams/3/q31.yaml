@@ -1,0 +1,3 @@
+skill: symbol-remote-control
+template: symbol-remote-control-name
+position: ロ

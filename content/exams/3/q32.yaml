@@ -1,0 +1,3 @@
+skill: symbol-box
+template: symbol-box-name
+position: ハ

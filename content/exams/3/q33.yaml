@@ -1,0 +1,4 @@
+skill: symbol-switch
+template: symbol-switch-meaning
+givens: { asks: use }
+position: イ

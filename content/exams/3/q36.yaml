@@ -1,0 +1,4 @@
+skill: plan-branch-breaker
+template: plan-branch-breaker-elements
+givens: { asks: pair }
+position: イ
