@@ -11,6 +11,8 @@ import type { Outlet } from './receptacles';
 const [WIDTH, HEIGHT, MARGIN] = [170, 120, 12];
 const ENLARGEMENT = 3;
 const SUFFIX_SIZE = 9;
+/** Every line style ends on a near-whole dash at this length: a stub would read as a dot. */
+const RUN_LENGTH = 120;
 
 const card = (drawing: Children, scale = 1) =>
   lineArt(WIDTH, HEIGHT, place([WIDTH / 2, HEIGHT / 2], drawing, { scale }));
@@ -48,7 +50,7 @@ export function symbolCard(sign: Sign, companion?: Sign, wireLength = 0): Svg {
 /** A length of run, with its label above and a slash for each of its `wires`. */
 export function lineCard(style: LineStyle, text = '', wires = 0): Svg {
   const y = text ? 9 : 0;
-  const size = Math.min(14, 100 / letteringWidth(text, 1));
+  const size = Math.min(15, 110 / letteringWidth(text, 1));
   const slashes = Array.from({ length: wires }, (_, at) =>
     path(`M${(at - wires / 2) * 6} ${y + 7}l6-14`, { strokeWidth: 1.2 }),
   );
@@ -56,15 +58,15 @@ export function lineCard(style: LineStyle, text = '', wires = 0): Svg {
     [
       wireLine(
         [
-          [-55, y],
-          [55, y],
+          [-RUN_LENGTH / 2, y],
+          [RUN_LENGTH / 2, y],
         ],
         style,
       ),
       slashes,
       text && lettering(0, -7, text, { size }),
     ],
-    1.4,
+    1.3,
   );
 }
 
