@@ -35,7 +35,7 @@ items:
   - id: pic_starter_push_button
     name: 電磁開閉器用押しボタン
     aliases: [でんじかいへいきようおしぼたん, 押しボタンスイッチ]
-    use: 電磁開閉器を手で操作して，電動機を運転・停止するのに用いる。
+    use: 手元から制御回路に信号を送り，電動機を運転・停止するのに用いる。
     look: 取付枠に，黒い ON と赤い OFF の四角いボタンが上下に並ぶ
     clue: ON と OFF の押しボタンが別々にある。
     lookAlikes: [pic_remote_switch, pic_switch_weatherproof, pic_dimmer, pic_remote_selector]
@@ -75,7 +75,7 @@ items:
   - id: pic_remote_transformer
     name: リモコン変圧器
     aliases: [りもこんへんあつき, リモコントランス]
-    use: リモコン配線の操作用の電源（24 V）をつくるのに用いる。
+    use: 照明用のリレーを操作する低い電圧をつくるのに用いる。
     look: 上下に端子が二つずつある黒い箱。表示は一次 100V，二次 24V，分電盤用
     clue: 分電盤に収まる形で，二次側に 24V の表示がある。レバーはない。
     lookAlikes: [pic_remote_relay_single, pic_remote_relay_double, pic_neon_transformer, pic_time_switch]
@@ -83,7 +83,7 @@ items:
   - id: pic_chime_transformer
     name: チャイム用変圧器
     aliases: [ちゃいむようへんあつき, ベル変圧器, ベルトランス, 小形変圧器]
-    use: 100 V を 10 V 前後に下げ，チャイムやベルの電源にするのに用いる。
+    use: 玄関の呼び鈴などを鳴らす低い電圧をつくるのに用いる。
     look: 電線 2 本とねじ端子二つが付いた小さな箱。表示は一次 100V，二次 8V，4VA
     clue: 手のひらに載る大きさで，二次側の電圧が 8V などと低い。
     lookAlikes: [pic_remote_transformer, pic_neon_transformer, pic_ballast, pic_capacitor]
@@ -107,7 +107,7 @@ items:
   - id: pic_level_electrode
     name: フロートレススイッチ電極
     aliases: [ふろーとれすすいっちでんきょく, 電極棒, でんきょくぼう, LF]
-    use: 金属棒の間に水を通して流れる電流で，水槽の水位を検出するのに用いる。
+    use: 水に浸った金属棒の間に流れる電流で，水槽の水位を検出するのに用いる。
     look: 黒い丸形の頭部から，長さの違う細い金属棒が 3 本伸びる
     clue: 保持器から，長さの違う金属棒が何本も伸びる。浮きはない。
     lookAlikes: [pic_float_switch, pic_photo_switch, pic_switch_motion, pic_leakage_fire_alarm]

@@ -3,7 +3,7 @@ items:
   - id: pic_outlet_box
     name: アウトレットボックス
     aliases: [あうとれっとぼっくす, ジョイントボックス, 四角ボックス]
-    use: 柱や天井の下地に底を固定し，電線の接続や照明器具などの取付けに用いる。
+    use: 柱や天井の下地に固定し，電線の接続にも照明器具の取付けにも用いる。
     look: 底と側面に丸い打抜き跡が並ぶ，浅い正方形の金属の箱
     clue: 浅い正方形で，ノックアウト（打抜き穴）が並び，ねじ止めの耳は内向き。
     lookAlikes: [pic_pull_box, pic_concrete_box, pic_vvf_joint_box, pic_exposed_switch_box_resin]
@@ -17,7 +17,7 @@ items:
   - id: pic_vvf_joint_box
     name: VVF用ジョイントボックス
     aliases: [ぶいぶいえふようじょいんとぼっくす, 端子なしジョイントボックス]
-    use: ケーブル工事専用で，VVF相互の接続部分にかぶせて保護するのに用いる。
+    use: 平形ケーブル相互の接続部分にかぶせて，保護するのに用いる。
     look: 黒い台に，すそがくし状になった透明なカバーをかぶせたもの
     clue: 台と透明な樹脂のカバーからなり，電線管をつなぐ穴がない。
     lookAlikes: [pic_outlet_box, pic_pull_box, pic_flush_switch_box_resin, pic_concrete_box]

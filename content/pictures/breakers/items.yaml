@@ -6,7 +6,7 @@ items:
     use: 100 V の分岐回路に限って，過電流だけを遮断するのに用いる。
     look: 端子が上下に二つずつで，L と N の表示がある黒い器具。銘板は 2P1E，20A，100V
     clue: 端子に N の表示があり，回路図の素子（コの字）は片側だけ。テストボタンはない。
-    lookAlikes: [pic_mccb_2p2e, pic_elcb_2p, pic_mccb_3p, pic_motor_breaker]
+    lookAlikes: [pic_mccb_2p2e, pic_elcb_2p1e, pic_elcb_2p, pic_mccb_3p]
 
   - id: pic_mccb_2p2e
     name: 配線用遮断器（2極2素子）
@@ -14,7 +14,7 @@ items:
     use: 単相 200 V の分岐回路にも使え，過電流だけを遮断するのに用いる。
     look: 端子が上下に二つずつの黒い器具。銘板は 2P2E，20A，100/200V
     clue: 100/200V の表示があり，回路図の素子（コの字）が両側にある。テストボタンはない。
-    lookAlikes: [pic_mccb_2p1e, pic_elcb_2p, pic_mccb_3p, pic_motor_breaker]
+    lookAlikes: [pic_mccb_2p1e, pic_elcb_2p, pic_elcb_2p1e, pic_mccb_3p]
 
   - id: pic_mccb_3p
     name: 配線用遮断器（3極）
@@ -30,7 +30,7 @@ items:
     use: 単相3線式の主幹で，過電流と中性線の断線のときだけ遮断するのに用いる。
     look: 端子が上下に三つずつで，白い線が 1 本出ている灰色の器具。銘板は 3P2E，1φ3W，5kA
     clue: 白いリード線とテストボタンがあるが，感度電流（mA）の表示はない。
-    lookAlikes: [pic_elcb_3p_neutral_loss, pic_elcb_3p, pic_motor_breaker]
+    lookAlikes: [pic_elcb_3p_neutral_loss, pic_elcb_3p, pic_mccb_2p2e]
 
   - id: pic_elcb_2p1e
     name: 漏電遮断器（2極1素子）
@@ -78,7 +78,7 @@ items:
     use: 刃の付いたハンドルを手で起こしたり倒したりして，電路を開閉するのに用いる。
     look: 白い台に黒い覆いがあり，細い溝から銅の刃 3 枚と握りが斜めに立ち上がる
     clue: カバーの溝に，ハンドルと一体の刃が入る。下側のカバーの中にヒューズを付ける。
-    lookAlikes: [pic_mccb_3p, pic_magnetic_starter, pic_elcb_3p, pic_remote_relay_double]
+    lookAlikes: [pic_magnetic_starter, pic_elcb_3p, pic_remote_relay_double, pic_time_switch]
 
   - id: pic_box_switch
     name: 電流計付箱開閉器

@@ -19,15 +19,15 @@ items:
     aliases: [ぶいぶいあーる, 600Vビニル絶縁ビニルシースケーブル丸形, まるがた, SVケーブル]
     use: ビニル絶縁の丸形ケーブルで，引込口配線や幹線などに用いる。
     look: 灰色の丸い外装から，紙の詰め物と黒，白の心線が出ている
-    clue: 灰色で断面が丸く，心線のすき間に紙などの介在物が詰まる。
-    lookAlikes: [pic_vvf_2c, pic_cv, pic_em_eef, pic_cvt]
+    clue: 断面が丸く，心線のすき間に紙などの介在物が詰まる。シース（外装）は灰色が多い。
+    lookAlikes: [pic_vvf_2c, pic_em_eef, pic_cvt, pic_iv]
   - id: pic_cv
     name: CVケーブル
     aliases: [しーぶい, 600V架橋ポリエチレン絶縁ビニルシースケーブル, かきょうぽりえちれん]
     use: 架橋ポリエチレン絶縁の心線を一つのシースに収めたもので，幹線や動力回路に用いる。
     look: 黒く丸い1本の外装から，より線の心線が3本出ている
     clue: 黒く丸い一つのシース（外装）に，心線がまとめて入る。
-    lookAlikes: [pic_vvr, pic_vvf_3c, pic_iv, pic_em_eef]
+    lookAlikes: [pic_vvf_3c, pic_iv, pic_em_eef]
   - id: pic_cvt
     name: CVTケーブル
     aliases: [しーぶいてぃー, トリプレックス形, 600V架橋ポリエチレン絶縁ビニルシースケーブル（単心3本のより線）]

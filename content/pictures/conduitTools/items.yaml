@@ -83,7 +83,7 @@ items:
     use: 硬質ポリ塩化ビニル電線管を切断するのに用いる。
     look: 幅の広い 1 枚の刃と半円形の受けをもつ，2 本の柄を握る工具
     clue: 幅の広い 1 枚の刃と，管を載せる半円形の受けがある。
-    lookAlikes: [pic_cable_cutter, pic_pipe_cutter, pic_bolt_cutter, pic_pump_pliers]
+    lookAlikes: [pic_cable_cutter, pic_crimper_terminal, pic_bolt_cutter, pic_pump_pliers]
   - id: pic_chamfer_tool
     name: 面取器
     aliases: [めんとりき, 面取り器]

@@ -27,7 +27,7 @@ items:
     use: 通電したまま，負荷電流や漏れ電流を測るのに用いる。
     look: 本体の先に，レバーで開く大きな輪が付いた計器
     clue: 先端に，開いて電線を通す輪の形の鉄心がある。
-    lookAlikes: [pic_lux_meter, pic_phase_tester, pic_insulation_tester, pic_multimeter]
+    lookAlikes: [pic_lux_meter, pic_phase_tester, pic_insulation_tester, pic_voltage_detector]
   - id: pic_phase_tester
     name: 検相器
     aliases: [けんそうき, 相回転計, そうかいてんけい]

@@ -45,7 +45,7 @@ items:
   - id: pic_fluorescent_pull_switch
     name: プルスイッチ付蛍光灯
     aliases: [ぷるすいっちつきけいこうとう, ひも付き]
-    use: 直管ランプを，器具のひもを引いて点滅する照明に用いる。
+    use: ひもを引いて点滅する，直管ランプの照明に用いる。
     look: 細長い本体に白い直管が 2 本並び，中央からひもが下がった照明器具
     clue: 直管の器具から，点滅用の引きひもが下がる。
     lookAlikes: [pic_pendant, pic_pull_socket, pic_downlight, pic_exit_sign]
@@ -80,7 +80,7 @@ items:
   - id: pic_waterproof_socket
     name: 線付防水ソケット
     aliases: [せんつきぼうすいそけっと, 防水ソケット]
-    use: 屋外の臨時配線などで，電球をつり下げるのに用いる。
+    use: 雨のかかる屋外の臨時配線で，電球をつり下げるのに用いる。
     look: フックの付いた接続部から，白と黒の 2 本の線で黒い受口が下がる器具
     clue: 黒い受口から 2 本の線が直接出ていて，スイッチがない。
     lookAlikes: [pic_key_socket, pic_pull_socket, pic_lamp_receptacle, pic_ceiling_rose_round]

@@ -6,7 +6,7 @@ items:
     use: 電動ドリルに付けて，鋼板に管を通す穴を切り抜くのに用いる。
     look: 縁に歯が並んだカップの中心から，細いきりが突き出た刃物
     clue: 縁に歯のあるカップ形で，中心に案内のドリルがある。
-    lookAlikes: [pic_reamer, pic_chamfer_tool, pic_wood_bit, pic_concrete_bit, pic_knockout_punch]
+    lookAlikes: [pic_reamer, pic_chamfer_tool, pic_tap, pic_knockout_punch]
   - id: pic_knockout_punch
     name: ノックアウトパンチャ
     aliases: [のっくあうとぱんちゃ, 油圧式パンチャ, ノックアウトパンチ]

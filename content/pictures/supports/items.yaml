@@ -3,7 +3,7 @@ items:
   - id: pic_metal_raceway
     name: 1種金属製線ぴ
     aliases: [いっしゅきんぞくせいせんぴ, メタルモール]
-    use: 壁などの面にベースをねじ止めし，露出配線の絶縁電線を覆うのに用いる。
+    use: 壁のスイッチなどへ向かう露出配線の絶縁電線を，目立たないように覆うのに用いる。
     look: ねじ穴のある浅い金属の台に，丸みのある塗装したふたをかぶせた細長いもの
     clue: 浅いベースに丸みのあるキャップをかぶせる。薄く，中に導体はない。
     lookAlikes: [pic_metal_raceway_type2, pic_lighting_duct, pic_cable_rack, pic_trough]

@@ -94,7 +94,7 @@ items:
     use: リモコンリレーを 1 回路分だけ操作するのに用いる。
     look: 平らな押しボタンが一つあり，その上に緑と赤の小さなランプが並ぶ
     clue: 押しボタン一つに，緑（切）と赤（入）の表示灯が一つずつ付く。
-    lookAlikes: [pic_switch_three_way, pic_dimmer, pic_switch_motion, pic_switch_delay]
+    lookAlikes: [pic_starter_push_button, pic_dimmer, pic_switch_motion, pic_switch_delay]
 
   - id: pic_remote_selector
     name: リモコンセレクタスイッチ

@@ -7,7 +7,7 @@ items:
     look: 円の中に，縦の穴が二つ平行に並ぶ
     clue: 縦の平行な穴は 125 V の 15 A。接地極の穴はない。
     lookAlikes: [sym_blades_20a_125v, sym_blades_15a_250v, sym_blades_20a_250v]
-    objects: [pic_receptacle_single, pic_receptacle_double, pic_receptacle_et, pic_receptacle_et_double]
+    objects: [pic_receptacle_single, pic_receptacle_double, pic_receptacle_et, pic_receptacle_et_double, pic_receptacle_floor]
 
   - id: sym_blades_15a_125v_e
     name: 単相 15 A 125 V 接地極付の刃受
@@ -16,7 +16,7 @@ items:
     look: 円の中に，縦の穴が二つ平行に並ぶ。下にかまぼこ形の穴
     clue: 縦の平行な穴は 125 V の 15 A。下の穴が接地極。
     lookAlikes: [sym_blades_20a_125v_e, sym_blades_15a_250v_e, sym_blades_20a_250v_e]
-    objects: [pic_receptacle_e, pic_receptacle_e_double, pic_receptacle_eet, pic_receptacle_eet_double]
+    objects: [pic_receptacle_e, pic_receptacle_e_double, pic_receptacle_eet, pic_receptacle_eet_double, pic_receptacle_el]
 
   - id: sym_blades_20a_125v
     name: 単相 20 A 125 V 接地極なしの刃受
@@ -90,7 +90,7 @@ items:
   - id: sym_blades_3p_e
     name: 三相 250 V 接地極付の刃受（一般形）
     aliases: [はうけ, きょくはいち, さんそう]
-    use: 三相 200 V の機械の，接地の刃を含め 4 本のプラグを受ける。
+    use: 三相 200 V の機械の，刃が 4 本（うち 1 本は接地用）のプラグを受ける。
     look: 円の中に，上に横の穴，左右と下に縦の穴
     clue: まっすぐな穴が四つ。3 極と接地極である。
     lookAlikes: [sym_blades_3p_twist_e, sym_blades_3p_twist, sym_blades_20a_250v_e, sym_blades_15a_250v_e]

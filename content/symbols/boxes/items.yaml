@@ -16,7 +16,7 @@ items:
     look: 中に何もない正方形
     clue: 何も描かない四角。×が入るとプルボックスになる。
     lookAlikes: [sym_pull_box, sym_vvf_box, sym_switchboard, sym_panelboard]
-    objects: [pic_outlet_box]
+    objects: [pic_outlet_box, pic_concrete_box]
 
   - id: sym_pull_box
     name: プルボックス

@@ -2,7 +2,7 @@ import { lineCard } from '../../../src/modules/drawing/symbols';
 
 export const drawings = {
   sym_cable_vvf: lineCard('ceiling', 'VVF1.6-2C'),
-  sym_cable_vvr: lineCard('ceiling', 'VVR14-3C'),
+  sym_cable_vvr: lineCard('ceiling', 'VVR2.0-2C'),
   sym_cable_cv: lineCard('ceiling', 'CV5.5-3C'),
   sym_cable_cvt: lineCard('ceiling', 'CVT38'),
   sym_cable_em_eef: lineCard('ceiling', 'EM-EEF2.0'),

@@ -13,8 +13,8 @@ items:
     name: 600V ビニル絶縁ビニルシースケーブル丸形
     aliases: [ぶいぶいあーる, VVR, SVケーブル]
     use: 引込口の配線や幹線に用いる。
-    look: 線の上に「VVR14-3C」の文字
-    clue: R は丸形（Round）。14 は断面積［mm²］，3C は 3 心。
+    look: 線の上に「VVR2.0-2C」の文字
+    clue: R は丸形（Round）。続く数字は，導体の太さと心線の数である。
     lookAlikes: [sym_cable_vvf, sym_cable_cv, sym_cable_em_ce, sym_wire_dv]
     objects: [pic_vvr]
 

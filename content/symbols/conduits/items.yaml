@@ -82,7 +82,7 @@ items:
   - id: sym_raceway_mm1
     name: 1種金属製線ぴ
     aliases: [いっしゅきんぞくせいせんぴ, MM1, メタルモール]
-    use: 壁の表面に付ける，幅の狭い金属のといの配線を表す。
+    use: 壁の表面に付けた，幅の狭い金属の覆いに収める配線を表す。
     look: 線の上に「(MM1)」の文字
     clue: MM は金属線ぴ，1 は 1 種。
     lookAlikes: [sym_raceway_mm2, sym_conduit_f2, sym_conduit_e, sym_lighting_duct]
@@ -91,7 +91,7 @@ items:
   - id: sym_raceway_mm2
     name: 2種金属製線ぴ
     aliases: [にしゅきんぞくせいせんぴ, MM2, レースウェイ]
-    use: 天井からつり，照明器具も付けられる金属のといの配線を表す。
+    use: 天井からつった，照明器具も付けられる金属のといに収める配線を表す。
     look: 線の上に「(MM2)」の文字
     clue: MM は金属線ぴ，2 は 2 種。F2 と取り違えない。
     lookAlikes: [sym_raceway_mm1, sym_conduit_f2, sym_conduit_e, sym_lighting_duct]

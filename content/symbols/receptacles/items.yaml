@@ -87,7 +87,6 @@ items:
     look: 片側が黒く平行線のある円の横に，T の文字
     clue: T はひねる（Twist）。抜け止め形の LK と区別する。
     lookAlikes: [sym_receptacle_lk, sym_receptacle_et, sym_receptacle_el, sym_receptacle_wp]
-    objects: [pic_receptacle_twist]
 
   - id: sym_receptacle_wp
     name: 防雨形コンセント
