@@ -65,7 +65,10 @@ export const tables = {
       }),
       lengthsRow('金属線ぴ', { method: 'metalRaceway', moisture: 'dry' }),
       lengthsRow('金属可とう電線管', { method: 'flexibleConduit2', moisture: 'dry' }),
-      lengthsRow('ライティングダクト', { method: 'lightingDuct', moisture: 'dry' }),
+      lengthsRow('ライティングダクト（金属部分が露出）', {
+        method: 'lightingDuct',
+        moisture: 'dry',
+      }),
       lengthsRow('金属ダクト', { method: 'metalDuct', moisture: 'dry' }),
     ],
   },

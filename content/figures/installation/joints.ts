@@ -1,8 +1,6 @@
 import { line, PAPER, path, STRESS } from '../../../src/modules/drawing';
 import { isTapedEnough, LAYERS_PER_WRAP, TAPES } from '../../../src/modules/electrical';
 import type { Tape } from '../../../src/modules/electrical';
-import { CRIMP_MARKS, sleeveFor } from '../../../src/modules/wiring';
-import type { CrimpMark } from '../../../src/modules/wiring';
 import { block, pointer, rule, sketch, TINTS, tube, words } from './sketch';
 
 const BASE = 176;
@@ -23,17 +21,6 @@ function tapeStack(x: number, name: string, tape: Tape, wraps: number) {
   ];
 }
 
-/** The joints that take this mark, as size × count. */
-const jointsMarked = (mark: CrimpMark) =>
-  [0, 1, 2, 3, 4, 5].flatMap(thick => {
-    const takes = (thin: number) =>
-      sleeveFor([...Array(thick).fill('2.0mm'), ...Array(thin).fill('1.6mm')])?.mark === mark;
-    const counts = [1, 2, 3, 4, 5, 6, 7].filter(takes);
-    const thins = `1.6×${[...new Set([counts[0], counts.at(-1)])].join('～')}`;
-    const mixed = thick ? `2.0×${thick} と ${thins}` : thins;
-    return [...(takes(0) ? [`2.0×${thick}`] : []), ...(counts.length ? [mixed] : [])];
-  });
-
 export const tables = {
   tape_wraps: {
     head: ['テープ', '厚さ', '半幅以上重ねて巻く回数'],
@@ -44,10 +31,6 @@ export const tables = {
         needsCover ? '。その上に保護テープ' : ''
       }`,
     ]),
-  },
-  joints_by_crimp_mark: {
-    head: ['電線の直径［mm］×本数', '刻印'],
-    rows: CRIMP_MARKS.flatMap(mark => jointsMarked(mark).map(joint => [joint, mark])),
   },
 };
 

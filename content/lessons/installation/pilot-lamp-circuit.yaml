@@ -6,7 +6,7 @@ note:
   tables:
     - head: [方式, 並列の相手, 光るとき, 本数]
       rows:
-        - [同時点滅, 負荷, スイッチが入, 3本]
+        - [同時点滅, 負荷（電灯など）, スイッチが入, 3本]
         - [異時点滅, スイッチ, スイッチが切, 2本]
         - [常時点灯, 電源, いつも, 3本]
   figures: [fig_pilot_with_load, fig_pilot_with_switch, fig_pilot_with_supply]
@@ -26,7 +26,7 @@ quizzes:
     working: [スイッチは，非接地側の電線と，負荷へ戻る線の間に入る。, ランプは，負荷へ戻る線と，接地側の電線の間に入る。]
     remember: 同時点滅と常時点灯は3本，異時点滅は2本。
     explanationImage: fig_pilot_with_load
-    source: オームの法則（直列回路の分圧）
+    source: 電気技術者試験センター 公表問題・解答（2021年上期）
   - id: wires-opposite
     stem: スイッチボックスに，単極スイッチと，異時点滅のパイロットランプを1個ずつ取り付ける。電源と負荷がつながるジョイントボックスから，ここまでの最少電線本数は。
     choices:
@@ -37,4 +37,4 @@ quizzes:
     point: 異時点滅のランプはスイッチと並列なので，スイッチの2本だけでよい。
     remember: 同時点滅と常時点灯は3本，異時点滅は2本。
     explanationImage: fig_pilot_with_switch
-    source: オームの法則（直列回路の分圧）
+    source: 電気技術者試験センター 公表問題・解答（2022年下期）

@@ -4,7 +4,7 @@ export const SUPPORT_SPANS = {
   showWindowCord: { name: 'ショウウィンドー内のコード', mostM: 1, article: 172 },
   neonWire: { name: 'ネオン電線', mostM: 1, article: 186 },
   resinConduit: { name: '硬質ポリ塩化ビニル電線管', mostM: 1.5, article: 158 },
-  cable: { name: 'ケーブル', mostM: 2, article: 164 },
+  cable: { name: '通常のケーブル工事', mostM: 2, article: 164 },
   insulator: { name: 'がいし引き工事の電線', mostM: 2, article: 157 },
   lightingDuct: { name: 'ライティングダクト', mostM: 2, article: 165 },
   metalDuct: { name: '金属ダクト', mostM: 3, article: 162 },

@@ -1,78 +1,80 @@
 import * as v from 'valibot';
 import { CONTACT_PROTECTIONS } from '../../../electrical';
 import { defineTemplate } from '../../template';
-import { oddOneOut } from './judged';
+import { NO_SETUP, oddOneOut } from './judged';
 import { keysOf, rowOf } from './keys';
 
 const SKILL = 'contact-protection';
-const SIDES = { indoors: '屋内で床上', outdoors: '屋外で地表上' };
+const SIDES = {
+  indoors: { name: '屋内', above: '床上' },
+  outdoors: { name: '屋外', above: '地表上' },
+};
 
-type Measure = keyof typeof CONTACT_PROTECTIONS;
+const caseGiven = v.object({ measure: rowOf(CONTACT_PROTECTIONS), side: rowOf(SIDES) });
+type Case = v.InferOutput<typeof caseGiven>;
 
-function teaching(measure: Measure) {
-  const { name, indoors, outdoors } = CONTACT_PROTECTIONS[measure];
-  return {
-    point: `${name}の高さは，屋内 ${indoors} m 以上，屋外 ${outdoors} m 以上である。`,
-    working: ['高さが足りないときは，さくやへいを設けるか，金属管に収めるなどして防護する。'],
-    remember: '簡易は 1.8 m と 2 m。「簡易」が取れると，どちらも 0.5 m 高くなる。',
-    source: '電技解釈 第1条',
-  };
-}
+const cases = () =>
+  keysOf(CONTACT_PROTECTIONS).flatMap(measure => keysOf(SIDES).map(side => ({ measure, side })));
+
+const leastOf = ({ measure, side }: Case) => CONTACT_PROTECTIONS[measure][side];
+const nameOf = ({ measure, side }: Case) =>
+  `${SIDES[side].name}の${CONTACT_PROTECTIONS[measure].name}`;
+const limitOf = (one: Case) => `${SIDES[one.side].above} ${leastOf(one)} m 以上`;
+
+const TEACHING = {
+  point: '必要な高さは，「簡易」が付くかどうかと，屋内か屋外かで決まる。',
+  working: ['高さが足りないときは，さくやへいを設けるか，金属管に収めるなどして防護する。'],
+  remember: '簡易は屋内 1.8 m，屋外 2 m。「簡易」が取れると，どちらも 0.5 m 高くなる。',
+  source: '電技解釈 第1条',
+};
 
 const leastHeight = defineTemplate({
   id: 'contact-protection-height',
   skill: SKILL,
-  givens: v.object({ measure: rowOf(CONTACT_PROTECTIONS), side: rowOf(SIDES) }),
-  roll: random => ({
-    measure: random.pick(keysOf(CONTACT_PROTECTIONS)),
-    side: random.pick(keysOf(SIDES)),
-  }),
+  givens: caseGiven,
+  roll: random => random.pick(cases()),
   ask(asked) {
-    const option = ({ measure, side }: typeof asked) => {
-      const { name, [side]: metres } = CONTACT_PROTECTIONS[measure];
-      return {
-        text: metres.toFixed(1),
-        rank: metres,
-        reason: `${SIDES[side]} ${metres} m 以上は，${name}の高さである。`,
-      };
-    };
+    const option = (one: Case) => ({
+      text: leastOf(one).toFixed(1),
+      rank: leastOf(one),
+      reason: `${limitOf(one)}は，${nameOf(one)}の高さである。`,
+    });
+    const { name, above } = SIDES[asked.side];
     return {
-      stem: `設備を${SIDES[asked.side]}の高い位置に取り付けて，${CONTACT_PROTECTIONS[asked.measure].name}を施したい。必要な高さの最小値［m］は。`,
+      stem: `${name}の設備を高い位置に取り付けることで，${CONTACT_PROTECTIONS[asked.measure].name}を施したい。${above}の高さの最小値［m］は。`,
       key: option(asked),
-      wrong: keysOf(CONTACT_PROTECTIONS).flatMap(measure =>
-        keysOf(SIDES).map(side => option({ measure, side })),
-      ),
-      ...teaching(asked.measure),
+      wrong: cases().map(option),
+      ...TEACHING,
     };
   },
 });
 
+/** Each choice has its own limit, or the lowest or the highest would always be the key. */
 const heights = oddOneOut({
   id: 'contact-protection-met',
   skill: SKILL,
-  setup: rowOf(CONTACT_PROTECTIONS),
-  work: v.object({ side: rowOf(SIDES), metres: v.number() }),
-  rollSetup: random => random.pick(keysOf(CONTACT_PROTECTIONS)),
-  candidates: (_, measure) =>
-    keysOf(SIDES).flatMap(side =>
+  ...NO_SETUP,
+  work: v.object({ ...caseGiven.entries, metres: v.number() }),
+  candidates: () =>
+    cases().flatMap(one =>
       [-2, -1, 0, 1].map(tenths => ({
-        side,
-        metres: Math.round(CONTACT_PROTECTIONS[measure][side] * 10 + tenths) / 10,
+        ...one,
+        metres: Math.round(leastOf(one) * 10 + tenths) / 10,
       })),
     ),
-  judge({ side, metres }, measure) {
-    const least = CONTACT_PROTECTIONS[measure][side];
-    const [holds, height] = [metres >= least, `${metres.toFixed(1)} m`];
+  judge({ metres, ...one }) {
+    const [holds, height] = [metres >= leastOf(one), `${metres.toFixed(1)} m`];
     return {
       holds,
-      text: `${SIDES[side]} ${height}`,
-      reason: `${SIDES[side]} ${least} m 以上が必要で，${height} は${holds ? '足りる' : '足りない'}。`,
+      about: nameOf(one),
+      text: `${nameOf(one)}：${SIDES[one.side].above} ${height}`,
+      reason: `${nameOf(one)}は${limitOf(one)}が必要で，${height} は${holds ? '足りる' : '足りない'}。`,
     };
   },
-  frame: measure => ({
-    lead: `さくや管を使わず，取付けの高さによって設備に${CONTACT_PROTECTIONS[measure].name}を施す。その高さとして，`,
+  frame: () => ({
+    lead: 'さくや管を使わず，取付けの高さによって設備への接触を防ぐ。措置と高さの組合せとして，',
     proviso: '階段や窓など，設備に手が届く場所は近くにないものとする。',
-    ...teaching(measure),
+    ...TEACHING,
   }),
 });
 

@@ -40,8 +40,9 @@ export const dwellingApplianceTemplate = oddOneOut({
   skill: 'dwelling-three-phase',
   ...NO_SETUP,
   work: v.object({ kw: v.number(), circuit: rowOf(CIRCUITS) }),
+  // One sound circuit only: three would read alike and leave the faulty one standing out.
   candidates: random => [
-    ...[...LARGE_KW, random.pick([1.2, 1.8])].map(kw => ({
+    ...[random.pick(LARGE_KW), random.pick([1.2, 1.8])].map(kw => ({
       kw,
       circuit: random.pick(keysOf(SOUND)),
     })),

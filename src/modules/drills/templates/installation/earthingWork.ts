@@ -75,7 +75,7 @@ const wireAndOhms = oddOneOut({
       holds: !faults,
       about: `${ohms}`,
       text: `直径 ${wire} の軟銅線で，${ohms} Ω`,
-      reason: faults || `${wire} は ${fixedMm} mm 以上で，${ohms} Ω は ${limit} Ω 以下である。`,
+      reason: faults || `接地線は直径 ${fixedMm} mm 以上あり，${ohms} Ω は ${limit} Ω 以下である。`,
     };
   },
   frame: circuit => ({

@@ -23,13 +23,13 @@ const WIRINGS = {
     method: 'metalConduit',
     sturdy: true,
     text: '薄鋼電線管による金属管工事',
-    why: '薄鋼電線管以上の強度の金属管は，4種類の特殊場所のどれにも使える。',
+    why: '薄鋼電線管以上の強度の金属管は，粉じん，ガス，危険物のどの場所にも使える。',
   },
   thickSteel: {
     method: 'metalConduit',
     sturdy: true,
     text: '厚鋼電線管による金属管工事',
-    why: '厚鋼電線管は薄鋼電線管より強く，4種類の特殊場所のどれにも使える。',
+    why: '厚鋼電線管は薄鋼電線管より強く，粉じん，ガス，危険物のどの場所にも使える。',
   },
   mineralCable: {
     method: 'cable',
@@ -41,7 +41,7 @@ const WIRINGS = {
     method: 'cable',
     sturdy: true,
     text: '鋼管に収めたCVケーブルによるケーブル工事',
-    why: '管などの防護装置に収めたケーブルは，4種類の特殊場所のどれにも使える。',
+    why: '管などの防護装置に収めたケーブルは，粉じん，ガス，危険物のどの場所にも使える。',
   },
   bareCable: {
     method: 'cable',
@@ -59,19 +59,19 @@ const WIRINGS = {
     method: 'resinConduit',
     sturdy: false,
     text: 'CD管による合成樹脂管工事',
-    why: 'CD管は燃えやすく，4種類の特殊場所のどれにも使えない。',
+    why: 'CD管は燃えやすく，爆発や火災のおそれがある場所には使えない。',
   },
   raceway: {
     method: 'metalRaceway',
     sturdy: false,
     text: '1種金属製線ぴによる金属線ぴ工事',
-    why: '線ぴは密閉できず，4種類の特殊場所のどれにも使えない。',
+    why: '線ぴは密閉できず，爆発や火災のおそれがある場所には使えない。',
   },
   insulators: {
     method: 'insulator',
     sturdy: false,
     text: 'ビニル絶縁電線によるがいし引き工事',
-    why: 'がいし引き工事は電線が露出するので，4種類の特殊場所のどれにも使えない。',
+    why: 'がいし引き工事は電線が露出するので，爆発や火災のおそれがある場所には使えない。',
   },
 } satisfies Record<string, Wiring>;
 

@@ -36,7 +36,7 @@ function drawn({ laying, pipe }: Run) {
 }
 
 const reading = ({ laying, pipe }: Run) =>
-  `${LAYINGS[laying].line}は${LAYINGS[laying].name}，「${PIPE_CODES[pipe].clue}」は${PIPE_CODES[pipe].name}を表す。`;
+  `${LAYINGS[laying].line}は${LAYINGS[laying].name}，(${PIPE_CODES[pipe].code}) は${PIPE_CODES[pipe].name}を表す。`;
 
 /** A run that differs from this one in both its line and its pipe. */
 const rivalOf = (run: Run, random: Random): Run => ({

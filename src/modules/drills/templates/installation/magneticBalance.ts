@@ -49,6 +49,11 @@ const countIn = (pipe: string[], load: string) => pipe.filter(one => loadOf(one)
 const contentsOf = (pipe: string[]) =>
   [...new Set(pipe.map(loadOf))].map(load => `負荷${load}の${countIn(pipe, load)}本`).join('と');
 
+const parted = (shares: number[]) =>
+  shares.every(count => count === 1)
+    ? `${shares.length}本の電線が1本ずつ`
+    : `電線が${shares.join('本と')}本に分かれて`;
+
 export const magneticBalanceTemplate = oddOneOut({
   id: 'magnetic-balance-piping',
   skill: 'magnetic-balance',
@@ -73,7 +78,7 @@ export const magneticBalanceTemplate = oddOneOut({
       },
       name: `${name}，${split ? '平衡しない配管' : '平衡する配管'}`,
       reason: split
-        ? `負荷${split}の電線が${shares(split).join('本と')}本に分かれて別の管に入り，磁束が打ち消されない。`
+        ? `負荷${split}の${parted(shares(split))}別の管に入り，磁束が打ち消されない。`
         : `${contents.join('，')}が，${pipes.length > 1 ? 'それぞれ' : ''}1本の管にまとまるので，磁束が打ち消し合う。`,
     };
   },

@@ -39,7 +39,7 @@ const wallWiring = oddOneOut({
     words: MAY_INSTALL,
     point: '屋側配線には，水気に耐える工事だけが使える。',
     working: [
-      'ケーブル，金属管，合成樹脂管，2種金属製可とう電線管は，どの場所にも使える。',
+      'ケーブル，金属管，合成樹脂管（CD管を除く），2種金属製可とう電線管は，どの場所にも使える。',
       'がいし引きと屋外用のバスダクトは，点検できない隠ぺい場所には使えない。',
     ],
     remember: '金属線ぴ，金属ダクト，ライティングダクトは屋内だけ。',
@@ -81,7 +81,7 @@ const serviceRun = oddOneOut({
   frame: ({ timber }) => ({
     lead: `${timber ? '木造' : '鉄筋コンクリート造'}の建物で，低圧引込線の取付点から引込口までを，外壁の展開した場所に配線する。次の工事のうち，`,
     words: MAY_INSTALL,
-    point: '引込口より手前の部分は，木造の建物では外側が金属の工事を使えない。',
+    point: '木造の建物の引込口より手前には，外側が金属の管やケーブルを使えない。',
     working: [
       '使えるのは，がいし引き（展開した場所），合成樹脂管，金属管，バスダクト，ケーブルである。',
       '金属管，バスダクトと，MIケーブルなど金属被覆のケーブルは，木造以外に限られる。',
@@ -108,19 +108,20 @@ const sharedBreaker = oddOneOut({
     [5, 7, 8, 10, 15].flatMap(lengthM => PROTECTIONS.map(one => ({ ...one, lengthM }))),
   judge(run) {
     const protection = `${run.ratingA} A の${DEVICES[run.device]}`;
-    const within = (met: boolean) => (met ? '限度内である' : '限度を超える');
-    const short = within(run.lengthM <= SHARED_OUTDOOR_RUN_M);
-    const light = within(mayShareIndoorBreaker({ ...run, lengthM: 0 }));
+    const short = run.lengthM <= SHARED_OUTDOOR_RUN_M ? 'に収まる' : 'を超える';
+    const light = mayShareIndoorBreaker({ ...run, lengthM: 0 })
+      ? '兼用できる定格である'
+      : '定格が大きく，兼用できない';
     return {
       holds: mayShareIndoorBreaker(run),
       text: `${protection}で保護された回路から，長さ ${run.lengthM} m`,
-      reason: `長さ ${run.lengthM} m は${short}。${protection}は${light}。`,
+      reason: `長さ ${run.lengthM} m は，限度の ${SHARED_OUTDOOR_RUN_M} m ${short}。${protection}は，${light}。`,
     };
   },
   frame: () => ({
     lead: '屋内の分岐回路の途中から，屋側配線を分岐する。次のうち，屋側配線専用の開閉器及び過電流遮断器を',
     words: MAY_OMIT,
-    point: `分岐点から ${SHARED_OUTDOOR_RUN_M} m 以下の屋側配線は，小さな屋内回路と遮断器を兼用できる。`,
+    point: `分岐点から ${SHARED_OUTDOOR_RUN_M} m 以下の屋側配線は，定格の小さい屋内用の遮断器を兼用できる。`,
     working: [
       '屋側配線や屋外配線の開閉器及び過電流遮断器は，屋内用と兼用しないのが原則である。',
       `長さが ${SHARED_OUTDOOR_RUN_M} m 以下で，屋内側が 15 A（配線用遮断器は 20 A）以下のときだけ兼用できる。`,

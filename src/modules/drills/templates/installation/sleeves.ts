@@ -43,16 +43,16 @@ const wiresText = ({ of16, of20 }: Joint) =>
 const crimpText = (mark: CrimpMark) => `${mark === '○' ? '小' : mark}スリーブで刻印「${mark}」`;
 
 const worked = (wires: Joint) =>
-  `${wiresText(wires)}は ${pointsOf(wires)} 点で，${crimpText(markOf(wires))}となる。`;
+  `${wiresText(wires)}は ${pointsOf(wires)} 点で${pointsOf(wires) > 7 ? 'も例外として' : ''}，${crimpText(markOf(wires))}となる。`;
 
 const TEACHING = {
   point: 'スリーブと刻印は，1か所でつなぐ電線の太さと本数で決まる。',
   working: [
     '目安として，1.6 mm を 1 点，2.0 mm を 2 点と数える。',
-    '2 点は小スリーブで「○」，3～4 点は小スリーブで「小」，5 点からは中スリーブで「中」である。',
+    '2 点は小スリーブで「○」，3～4 点は小スリーブで「小」，5～7 点は中スリーブで「中」である。',
   ],
   remember: '刻印「○」は 1.6 mm 2本だけ。中スリーブは 1.6 mm なら6本，2.0 mm なら4本まで。',
-  source: '電気技術者試験センター 公表問題・解答（2024年上期）',
+  source: 'JIS C 2806',
 };
 
 const twoJoints = defineTemplate({
