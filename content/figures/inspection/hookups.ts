@@ -21,5 +21,5 @@ export const figures = {
   fig_meter_hookup: meterHookupFigure(['A', 'V', 'W']),
   fig_insulation_to_earth: insulationGuideFigure('toEarth'),
   fig_insulation_between_wires: insulationGuideFigure('betweenWires'),
-  fig_multimeter_ohms: ohmmeterFigure('Ω ×100', 10),
+  fig_multimeter_ohms: ohmmeterFigure('Ω ×100', 20),
 };

@@ -29,13 +29,13 @@ export const tables = {
     ]),
   },
   test_result_limits: {
-    head: ['回路', '接地抵抗', '絶縁抵抗'],
+    head: ['回路', '接地抵抗の上限', '絶縁抵抗の下限'],
     rows: SUPPLIES.map(supply => {
       const earthing = earthingClassFor(supply.workingV);
       return [
         supply.name,
-        `${earthing}種 ${mostEarthOhms(earthing)} Ω 以下`,
-        `${leastInsulationMegohms(supply)} MΩ 以上`,
+        `${earthing}種 ${mostEarthOhms(earthing)} Ω`,
+        `${leastInsulationMegohms(supply)} MΩ`,
       ];
     }),
   },

@@ -24,6 +24,8 @@ const LOOKS: Record<DialSymbol, string> = {
   inclined: '斜めの線に角度を添えた形',
 };
 
+const CURRENT_LOOKS = { ac: '波形', dc: '直線と破線' };
+
 const PLACINGS: Record<MeterPosture, string> = {
   upright: '目盛板を鉛直に立てて使う',
   flat: '目盛板を水平に寝かせて使う',
@@ -138,7 +140,7 @@ function judgeClaim(claimed: v.InferOutput<typeof claim>, shown: v.InferOutput<t
     about: 'current',
     holds: claimed === current,
     text: `${CURRENT_KINDS[claimed]}の回路で使う計器である。`,
-    reason: `単位の下の${current === 'ac' ? '波形' : '直線と破線'}は，${CURRENT_KINDS[current]}用であることを示す。`,
+    reason: `単位の下の${CURRENT_LOOKS[current]}は，${CURRENT_KINDS[current]}用であることを示す。`,
   };
 }
 
@@ -163,7 +165,7 @@ const readFace = oddOneOut({
     words: ['正しい', '誤っている'],
     figure: {
       image: dialFace(shown),
-      alt: `目盛板。中央に ${shown.unit} の文字があり，左下に${LOOKS[shown.movement]}と，${LOOKS[shown.posture]}がある`,
+      alt: `目盛板。中央に ${shown.unit} の文字，その下に${CURRENT_LOOKS[METER_MOVEMENTS[shown.movement].current]}があり，左下に${LOOKS[shown.movement]}と，${LOOKS[shown.posture]}がある`,
     },
     ...teaching(shown.movement, shown.posture),
   }),

@@ -104,7 +104,7 @@ const mendDrawing = defineTemplate({
     return { target: wanted, slip: random.pick([...plainSlips(wanted), undefined]) };
   },
   ask({ target: wanted, slip }) {
-    const names = { leads: 'リード線のつなぎ先', switchOn: '点滅器の入切', loadIn: '電球の有無' };
+    const names = { leads: 'リード線のつなぎ先', switchOn: '点滅器の状態', loadIn: '電球の扱い' };
     const proper = setupWords(insulationSetupFor(wanted));
     const option = (blamed?: Aspect): Option => {
       if (!blamed) {

@@ -122,6 +122,7 @@ const nameMeters = defineTemplate({
 const EXTENDERS = {
   A: {
     name: '分流器',
+    quantity: '電流',
     unit: 'mA',
     ohmUnit: 'Ω',
     joined: '並列',
@@ -131,6 +132,7 @@ const EXTENDERS = {
   },
   V: {
     name: '倍率器',
+    quantity: '電圧',
     unit: 'V',
     ohmUnit: 'kΩ',
     joined: '直列',
@@ -159,7 +161,7 @@ const extendRange = defineTemplate({
     };
   },
   ask({ meter, fullScale, ohms, times }) {
-    const { name, unit, ohmUnit, joined, notJoined, sign, size } = EXTENDERS[meter];
+    const { name, quantity, unit, ohmUnit, joined, notJoined, sign, size } = EXTENDERS[meter];
     const instrument = PANEL_METERS[meter].name;
     const value = (factor: number) => `${num(size(ohms, factor))} ${ohmUnit}`;
     return {
@@ -174,11 +176,11 @@ const extendRange = defineTemplate({
           { right: joined, wrong: notJoined, slip: `${name}は${instrument}と${joined}につなぐ。` },
         ],
         ([resistor, way]) => `${resistor} を計器と${way}につなぐ。`,
-        `${name}が，計器の ${times - 1} 倍を受け持つ。`,
+        `${name}が，計器の ${times - 1} 倍の${quantity}を受け持つ。`,
       ),
       point: `${instrument}の範囲は，${joined}につなぐ${name}で広げる。`,
       working: [
-        `倍率は ${fullScale * times} ÷ ${fullScale} = ${times} で，${name}が計器の ${times} − 1 = ${times - 1} 倍を受け持つ。`,
+        `倍率は ${fullScale * times} ÷ ${fullScale} = ${times} で，${name}が計器の ${times} − 1 = ${times - 1} 倍の${quantity}を受け持つ。`,
         `${name}の抵抗は ${ohms} ${sign} ${times - 1} = ${value(times)}`,
       ],
       remember: '分流器は電流計と並列，倍率器は電圧計と直列。',

@@ -13,12 +13,12 @@ import { publishedPaper } from './sources';
 const POINTS = { black: '黒線', white: '白線', red: '赤線', earth: '大地' };
 
 const SPANS = {
-  blackRed: { ends: ['black', 'red'], mistakenV: 100, why: '両外側の電線どうし' },
-  blackWhite: { ends: ['black', 'white'], mistakenV: 200, why: '外側の電線と中性線' },
-  redWhite: { ends: ['red', 'white'], mistakenV: 200, why: '外側の電線と中性線' },
-  blackEarth: { ends: ['black', 'earth'], mistakenV: 200, why: '黒線と中性線の間と同じ' },
-  redEarth: { ends: ['red', 'earth'], mistakenV: 200, why: '赤線と中性線の間と同じ' },
-  whiteEarth: { ends: ['white', 'earth'], mistakenV: 100, why: '接地でつながった同じ電位' },
+  blackRed: { ends: ['black', 'red'], mistakenV: 100, why: '両外側の電線の間に当たる' },
+  blackWhite: { ends: ['black', 'white'], mistakenV: 200, why: '外側の電線と中性線の間に当たる' },
+  redWhite: { ends: ['red', 'white'], mistakenV: 200, why: '外側の電線と中性線の間に当たる' },
+  blackEarth: { ends: ['black', 'earth'], mistakenV: 200, why: '黒線と中性線の間と等しい' },
+  redEarth: { ends: ['red', 'earth'], mistakenV: 200, why: '赤線と中性線の間と等しい' },
+  whiteEarth: { ends: ['white', 'earth'], mistakenV: 100, why: '接地でつながっている' },
 } as const;
 type Span = keyof typeof SPANS;
 
@@ -30,7 +30,7 @@ function voltsOf(span: Span, faulty?: FaultyThreeWire): number {
 }
 
 const reasonOf = (span: Span) =>
-  `${nameOf(span)}は，${SPANS[span].why}なので ${voltsOf(span)} V である。`;
+  `${nameOf(span)}は，${SPANS[span].why}ので ${voltsOf(span)} V である。`;
 
 const BOARD =
   '黒，白，赤の電線で配線した単相3線式 100/200 V の分電盤で，回路計を使って電圧を確かめた。';
@@ -40,7 +40,7 @@ const teaching = () => ({
   point: '中性線は接地されているので，大地と同じ 0 V と考える。',
   working: [
     '両外側の黒線と赤線は，どちらも中性線（白線）に対して 100 V である。',
-    '大地は白線と同じ電位なので，黒線も赤線も大地に対して 100 V になる。',
+    '大地は白線とつながっているので，黒線も赤線も大地に対して 100 V になる。',
     '黒線と赤線の間は 100 + 100 = 200 V になる。',
   ],
   remember: '200 V が出るのは黒と赤の間だけ。0 V は白と大地の間だけ。',
