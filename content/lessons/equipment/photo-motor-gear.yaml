@@ -63,4 +63,37 @@ quizzes:
     remember: μF の表示があればコンデンサ。電動機と並列につなぐ。
     explanationImage: fig_motor_gear_order
     source: *source
+  - id: thermal-relay-dial
+    stem: 図に示す機器のダイヤルで設定するものは。
+    image: pic_thermal_relay
+    choices:
+      - { text: 過負荷を判断する基準の電流, correct: true, reason: 目盛の単位は A で，電動機の定格電流に合わせる。 }
+      - { text: 漏電を判断する基準の電流, reason: 漏電火災警報器などで設定する。単位は mA である。 }
+      - { text: 通電から接点が動くまでの時間, reason: タイマで設定する。目盛は秒や分である。 }
+      - { text: 毎日，電動機の運転を始める時刻, reason: タイムスイッチで設定する。目盛は 24 時間である。 }
+    point: 熱動継電器のダイヤルは，過負荷の基準になる電流を決める。
+    remember: ダイヤルは単位で見分ける。A は熱動継電器，秒はタイマ。
+    source: *source
+  - id: what-the-rods-sense
+    stem: 図に示す器具で検出するものは。
+    image: pic_level_electrode
+    choices:
+      - { text: 水槽の水位, correct: true, reason: 水面が棒に届くと，棒の間に電流が流れる。 }
+      - { text: 給水管の水圧, reason: 水圧は，圧力スイッチで検出する。 }
+      - { text: 電動機の過負荷, reason: 過負荷は，熱動継電器で検出する。 }
+      - { text: 電路の地絡電流, reason: 地絡電流は，輪の形の零相変流器で検出する。 }
+    point: 長さの違う金属棒は，水位を検出するフロートレススイッチ電極である。
+    remember: フロートは浮き。浮きを使わないので，フロートレス。
+    source: 電気技術者試験センター 公表問題・解答（2025年上期）
+  - id: starter-operation
+    stem: 電磁開閉器に信号を送り，電動機を手動で運転・停止する器具は。
+    choices:
+      - { image: pic_starter_push_button, correct: true, reason: ON と OFF のボタンで，電磁接触器のコイルの電流を入り切りする。 }
+      - { image: pic_float_switch, reason: 水位に応じて，ポンプを自動で運転・停止する。 }
+      - { image: pic_timer, reason: 設定した時間がたつと，自動で接点を動かす。 }
+      - { image: pic_capacitor, reason: 力率を改善する機器で，接点をもたない。 }
+    point: 電磁開閉器は，電磁開閉器用押しボタンで操作する。
+    remember: 押しボタンは信号を送るだけで，主回路は電磁接触器が開閉する。
+    explanationImage: fig_motor_gear_order
+    source: 電気技術者試験センター 公表問題・解答（2025年上期）
 items: *family

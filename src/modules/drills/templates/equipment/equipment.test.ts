@@ -44,6 +44,15 @@ test.each([
   expect(ask(id, givens).key.text.replace(/\s/g, '')).toBe(key);
 });
 
+test('the longest choice is seldom the wire that may be buried', () => {
+  const random = createRandom(3);
+  const drafts = Array.from({ length: 300 }, () => byId['buried-wire'].fresh(random, setting));
+  const given = drafts.filter(({ key, wrong }) =>
+    wrong.every(({ text }) => text.length < key.text.length),
+  );
+  expect(given.length / drafts.length).toBeLessThan(0.3);
+});
+
 test('a nameplate speed lies just under the synchronous speed of the key', () => {
   const { stem, key } = ask('motor-poles', { poles: 6, hertz: 50, slipPercent: 4 });
   expect(stem).toContain('回転速度 960 ');

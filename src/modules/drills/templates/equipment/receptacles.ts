@@ -35,7 +35,7 @@ const supplyOf = ({ poles, volts }: Outlet) => `${poles ? '三相' : '単相'} $
 function faultOf(face: Outlet, plug: Outlet): string | undefined {
   if (supplyOf(face) !== supplyOf(plug)) return `${supplyOf(plug)} の機器には使えない`;
   if (ampsOf(face) < ampsOf(plug)) return `${ampsOf(plug)} A のプラグは入らない`;
-  return face.earthing ? undefined : '接地極を差す穴がない';
+  return face.earthing ? undefined : 'プラグの接地ピンが入らない';
 }
 
 export const receptacleTemplate = defineTemplate({

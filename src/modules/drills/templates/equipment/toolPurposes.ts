@@ -3,7 +3,7 @@ import type { Option } from '../../../course';
 import { figureOf } from '../../items';
 import { defineTemplate } from '../../template';
 import { keysOf, rowOf } from '../installation/keys';
-import { FOILS, purposeOf, TOOL_SOURCE, TOOLS } from './tools';
+import { FOILS, purposeOf, sourceOf, TOOLS } from './tools';
 import type { Tool } from './tools';
 
 type Row = (typeof TOOLS)[Tool];
@@ -33,7 +33,7 @@ const amongFoils = (id: string, stem: (asked: Row) => string, option: (row: Row)
         working: [],
         remember: picture.clue,
         explanationFigure: figureOf(picture),
-        source: TOOL_SOURCE,
+        source: sourceOf(tool),
       };
     },
   });

@@ -8,7 +8,7 @@ const SKILL = 'tool-set-for-task';
 
 const KIT = {
   ...TOOLS,
-  brace: { name: 'クリックボール', work: 'リーマなどの手回し' },
+  brace: { name: 'クリックボール', work: 'リーマなどを手で回す作業' },
   hammer_drill: { name: '振動ドリル', work: 'コンクリートの穴あけ' },
   wall_plug: { name: 'カールプラグ', work: 'コンクリートの穴へのねじ止め' },
   saddle: { name: 'サドル', work: '電線管の壁面への固定' },

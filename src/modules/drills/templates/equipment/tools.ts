@@ -67,4 +67,17 @@ export const FOILS: Record<Tool, Tool[]> = {
 export const purposeOf = ({ name, work }: { name: string; work: string }) =>
   `${name}は，${work}に用いる。`;
 
-export const TOOL_SOURCE = '電気技術者試験センター 公表問題・解答（2023年上期～2025年上期）';
+const PAPERS = '電気技術者試験センター 公表問題・解答（2021年下期～2025年上期）';
+
+/** Tools whose use the keys of those papers do not state. */
+const TRADE_SOURCES: Partial<Record<Tool, string>> = {
+  pump_pliers: 'electricwork.biz「ウォーターポンププライヤーとは」',
+  plica_knife: 'denzai-kanzai.com「金属製可とう電線管（プリカチューブ）とは」',
+  tap: 'sakusakuec.com「タップハンドルとは」',
+  laser_marker: 'monotsukuri.net「レーザー墨出し器」',
+};
+
+export const sourceOf = (tool: Tool) => TRADE_SOURCES[tool] ?? PAPERS;
+
+/** For a question on several tools at once. */
+export const TOOL_SOURCE = `${PAPERS}ほか`;

@@ -25,9 +25,18 @@ function burialVerdict(code: WireCode): string {
     : `${code} はシースのない絶縁電線なので，管やトラフに収めても地中には使えない。`;
 }
 
+/** A full name says ケーブル and is the longer for it, so most routes offer bare codes. */
 const ROUTES = {
-  lamp: '敷地内の屋外灯まで，電線を波付硬質合成樹脂管に収めて地中に埋設する。',
-  store: '母屋から物置まで，電線をトラフに収めて直接埋設式で施設する。',
+  lamp: {
+    route: '敷地内の屋外灯まで，電線を波付硬質合成樹脂管に収めて地中に埋設する。',
+    named: true,
+  },
+  store: { route: '母屋から物置まで，電線をトラフに収めて直接埋設式で施設する。', named: false },
+  gate: {
+    route: '住宅から門灯まで，電線を硬質ポリ塩化ビニル電線管に収めて地中に埋設する。',
+    named: false,
+  },
+  garage: { route: '住宅から別棟の車庫まで，地中に埋設した管路に電線を通す。', named: false },
 };
 
 const buriedWire = oddOneOut({
@@ -37,9 +46,13 @@ const buriedWire = oddOneOut({
   rollSetup: random => random.pick(keysOf(ROUTES)),
   work: rowOf(WIRE_TYPES),
   candidates: () => keysOf(WIRE_TYPES),
-  judge: code => ({ holds: isCable(code), text: fullName(code), reason: burialVerdict(code) }),
-  frame: route => ({
-    lead: `${ROUTES[route]}この低圧の配線に`,
+  judge: (code, to) => ({
+    holds: isCable(code),
+    text: ROUTES[to].named ? fullName(code) : code,
+    reason: burialVerdict(code),
+  }),
+  frame: to => ({
+    lead: `${ROUTES[to].route}この低圧の配線に`,
     words: ['**使用できる**', '使用できない'],
     point: '地中に埋設できる電線は，ケーブルだけである。',
     working: [
@@ -81,7 +94,7 @@ const wireAndDepth = defineTemplate({
     const { place, mistaken, slip } = GROUNDS[ground];
     const depth = BURIAL_DEPTHS_M[ground];
     return {
-      stem: `${place}に，低圧の電線を直接埋設式で施設する。使用する電線と，埋設深さの最小値の組合せとして，適切なものは。`,
+      stem: `${place}に，低圧の電線をトラフに収めて直接埋設式で施設する。使用する電線と，埋設深さの最小値の組合せとして，適切なものは。`,
       ...crossed(
         { right: cable, wrong: wire, slip: burialVerdict(wire) },
         { right: depth, wrong: mistaken, slip: `${mistaken} m ${slip}` },
