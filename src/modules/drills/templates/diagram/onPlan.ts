@@ -43,6 +43,10 @@ const givensShape = v.object({
   seed: v.optional(v.number()),
 });
 
+/** The arrow then points at the dashed square, beside the thing that is asked about. */
+const hiddenLabelNote = (stem: string) =>
+  `${stem.includes('ただし') ? 'なお' : '\nただし'}，その傍記は，矢印の先の破線の四角で伏せてある。`;
+
 /** Asks about `target`, or else about whatever the printed callout marks. */
 export function planTemplate(skill: string, form: string, ...readers: Reader[]) {
   const id = `${skill}-${form}`;
@@ -78,7 +82,7 @@ export function planTemplate(skill: string, form: string, ...readers: Reader[]) 
       const draft = asking.pose(seed ? createRandom(seed).shuffle : values => [...values]);
       return {
         ...draft,
-        stem: `${circled(callout)}で示す${draft.stem}`,
+        stem: `${circled(callout)}で示す${draft.stem}${asking.blank === 'label' ? hiddenLabelNote(draft.stem) : ''}`,
         plan: planView(plan, { target, callout, blank: asking.blank, scope: 'near' }),
       };
     },

@@ -134,7 +134,7 @@ export const lampCord: Reader = ({ plan, target, item }) => {
           {
             right: first(mix(allowed)),
             wrong: first(mix(barred)),
-            slip: 'ビニルは電球の熱に弱く，電球線には使えない。',
+            slip: 'ビニルのコード類は電球の熱に弱く，電球線には使えない。',
           },
           { right: leastMm2, wrong: 1.25, slip: `断面積は ${leastMm2} mm² あれば足りる。` },
           '熱に耐えるコードで，断面積も下限の値である。',

@@ -49,11 +49,14 @@ export const protection: SymbolReader = shown => {
 
 const OTHER_METERS = [
   {
-    text: 'その時々の電力を量る。',
+    text: 'その時々の電力を測定する。',
     reason: '電力計の働きである。電力の単位は W で，h が付かない。',
   },
-  { text: '負荷の力率を量る。', reason: '力率計の働きである。力率は割合で，Wh では表さない。' },
-  { text: '大地へ漏れる電流を量る。', reason: '漏れ電流計の働きである。電流の単位は A である。' },
+  { text: '負荷の力率を測定する。', reason: '力率計の働きである。力率は割合で，Wh では表さない。' },
+  {
+    text: '大地へ漏れる電流を測定する。',
+    reason: '漏れ電流計の働きである。電流の単位は A である。',
+  },
 ];
 
 export const metering: SymbolReader = shown =>
@@ -63,7 +66,10 @@ export const metering: SymbolReader = shown =>
           asks: 'use',
           pose: mix => ({
             stem: '図記号の計器を取り付ける目的は。',
-            key: { text: shown.entry.use, reason: 'Wh は，電力に時間を掛けた電力量の単位である。' },
+            key: {
+              text: '使った電力量を測定する。',
+              reason: 'Wh は，電力に時間を掛けた電力量の単位である。',
+            },
             wrong: mix(OTHER_METERS),
             ...symbolTeaching(shown),
           }),

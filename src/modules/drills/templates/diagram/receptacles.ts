@@ -50,7 +50,8 @@ export const mounting = ofReceptacles(({ device, where, words }) =>
         `${key.reason}これに当たるので，${key.text}に取り付ける。`,
         ...(words.length ? [`傍記の「${words.join(' ')}」は，取り付ける面とは関係がない。`] : []),
       ],
-      remember: '片側が黒ければ壁，黒い三角が付けば床，どちらもなければ天井。',
+      remember:
+        '片側が黒ければ壁，黒い三角が付けば床，どちらもなければ天井。壁付は，黒い側を壁に向けて描く。',
       explanationFigure: mountingsFigure(),
       source: SYMBOL_SOURCE,
     }),

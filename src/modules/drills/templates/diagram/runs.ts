@@ -40,7 +40,8 @@ export const lineStyle = ofRuns((spot, run) => {
           entry.clue,
           `これは${entry.name}で，${entry.use}`,
         ],
-        remember: '実線は天井隠ぺい，長い破線は床隠ぺい，細かい点線は露出，一点鎖線は地中。',
+        remember:
+          '実線は天井隠ぺい，長い破線は床隠ぺい，細かい点線は露出，一点鎖線は地中。切れた線は，一つ一つの長さで見分ける。',
         explanationFigure: lineStylesFigure(laid, style => entryOf(style).name),
         source: SYMBOL_SOURCE,
       }),

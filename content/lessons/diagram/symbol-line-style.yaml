@@ -1,0 +1,37 @@
+keywords: [てんじょういんぺい, ゆかいんぺい, ろしゅつはいせん, ちちゅうはいせん, いってんさせん, たちあがり, ひきさげ, すどおし, じゅでんてん, ずきごう]
+note:
+  rule: |
+    配線図では，電線が何本あっても 1 本の線で描き，**線の種類**で通す場所を表す。隠ぺいとは，天井裏や床下に隠すことである。
+    **実線**は天井隠ぺい配線，**長い破線**は床隠ぺい配線，**細かい点線**は露出配線である。
+    長い線と短い線が交互に並ぶ**一点鎖線**は，地中配線である。
+    階をまたぐ所には白丸と矢印を描く。上向きは**立上り**，下向きは**引下げ**，両方なら**素通し**である。
+    線の端の稲妻形は受電点，だんだん短くなる横線 3 本は接地極である。
+  items:
+    - sym_line_ceiling
+    - sym_line_floor
+    - sym_line_exposed
+    - sym_line_buried
+    - sym_line_floor_exposed
+    - sym_wire_count
+    - sym_riser_up
+    - sym_riser_down
+    - sym_riser_through
+    - sym_service_point
+    - sym_earth
+    - sym_earth_terminal
+  why: 平面図は建物を真上から見た図なので，天井の配線も床の配線も同じ紙の上に重なる。高さの違いは，線の種類でしか表せない。
+  example: 居間の両側の壁のコンセントが長い破線で結ばれていれば，その間は床下を通る。建物から庭の屋外灯へ伸びる一点鎖線は，地中を通る。
+  trap: 床隠ぺいと露出は，どちらも切れた線である。一つ一つが長ければ床隠ぺい，点のように短ければ露出と読む。
+  source: JIS C 0303
+items:
+  - sym_line_ceiling
+  - sym_line_floor
+  - sym_line_exposed
+  - sym_line_buried
+  - sym_wire_count
+  - sym_riser_up
+  - sym_riser_down
+  - sym_riser_through
+  - sym_service_point
+  - sym_earth
+  - sym_earth_terminal
