@@ -1,12 +1,13 @@
 import { keysOf } from '../../../src/modules/drills/templates/installation/keys';
 import { MOUNTINGS } from '../../../src/modules/drills/templates/planObjects/mounting';
 import { SUFFIXES } from '../../../src/modules/drills/templates/planObjects/pickReceptacle';
-import { usedBy, WORKS } from '../../../src/modules/drills/templates/planObjects/works';
+import { isPiped, usedBy, WORKS } from '../../../src/modules/drills/templates/planObjects/works';
 import type { Work } from '../../../src/modules/drills/templates/planObjects/works';
 import { entryOf } from './book';
 
 const names = (pictures: readonly string[]) => pictures.map(id => entryOf(id).name).join('，');
-const heading = (work: Work) => `**${WORKS[work].code}**\n${WORKS[work].name}`;
+const heading = (work: Work) =>
+  WORKS[work].name + (isPiped(work) ? `（**${WORKS[work].code}**）` : '');
 
 const rowsOf = (picturesIn: (work: Work) => string[]) =>
   keysOf(WORKS)
@@ -18,12 +19,12 @@ const fittingsOf = (work: Work) =>
 
 export const tables = {
   plan_work_tools: {
-    head: ['傍記と工事', '使う工具'],
+    head: ['工事（傍記）', '使う工具'],
     rows: rowsOf(work => Object.values(WORKS[work].tools)),
   },
-  plan_work_fittings: { head: ['傍記と工事', '使う材料'], rows: rowsOf(fittingsOf) },
+  plan_work_fittings: { head: ['工事（傍記）', '使う材料'], rows: rowsOf(fittingsOf) },
   plan_own_fittings: {
-    head: ['この傍記がなければ', 'これは使わない'],
+    head: ['この管がなければ', 'これは使わない'],
     rows: rowsOf(work =>
       fittingsOf(work).filter(id => Object.values(WORKS[work].ownParts).includes(id)),
     ),

@@ -56,11 +56,11 @@ quizzes:
         reason: 管の端にねじがないので，ねじ込むカップリングではつなげない。
       - &ve
         image: fig_pair_ts_coupling_and_ve_conduit
-        name: VE 管とTSカップリング
+        name: VE管とTSカップリング
         reason: 硬い樹脂の管を，滑らかな樹脂の筒に差し込んでつなぐ。
       - &fep
         image: fig_pair_fep_connector_and_fep_conduit
-        name: FEP とFEP用ボックスコネクタ
+        name: FEP管とFEP用ボックスコネクタ
         reason: どちらにも，同じ大きならせんの波がある。
       - image: fig_pair_crimper_ring_sleeve_and_ring_sleeve
         name: リングスリーブとリングスリーブ用圧着工具

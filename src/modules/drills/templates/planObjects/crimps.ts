@@ -27,7 +27,7 @@ export const THICK: Crimp = {
   tool: 'pic_hydraulic_crimper',
   part: P_SLEEVE,
   wrongTool: NOT_YELLOW,
-  wrongPart: [`${RING_SLEEVE} 大`, 'リングスリーブは，「大」でもこの太さには使えない。'],
+  wrongPart: [`${RING_SLEEVE}（大）`, 'リングスリーブは，「大」でもこの太さには使えない。'],
   rule: '14 mm² 以上の電線はリングスリーブの適用外なので，P形スリーブに通し，大きな力の出る油圧式の工具で圧着する。',
 };
 
@@ -60,12 +60,12 @@ export function ringCrimp(size: WireSize, count: number): Crimp | undefined {
   const fault = sleeve === '大' ? '小さすぎる' : '大きすぎる';
   return {
     tool: 'pic_crimper_ring_sleeve',
-    part: `${RING_SLEEVE} ${sleeve}`,
+    part: `${RING_SLEEVE}（${sleeve}）`,
     wrongTool: [
       'pic_crimper_terminal',
       '柄が赤色の工具は裸圧着端子用で，リングスリーブには使えない。',
     ],
-    wrongPart: [`${RING_SLEEVE} ${other}`, `「${other}」は，この電線には${fault}。`],
+    wrongPart: [`${RING_SLEEVE}（${other}）`, `「${other}」は，この電線には${fault}。`],
     rule: `${sizeName(size)} の電線 ${count} 本は，リングスリーブの「${sleeve}」を黄色の柄の工具で圧着する。`,
   };
 }

@@ -6,7 +6,7 @@ import { figureOf } from '../../items';
 import type { Setting } from '../../template';
 
 /** Pictures that stand against one another, each with its symbol if it has one of its own. */
-export type Family = Record<string, string | undefined>;
+type Family = Record<string, string | undefined>;
 
 /** These are pictured above their contacts. */
 export const ROCKERS: Family = {
@@ -86,22 +86,25 @@ export const APPARATUS: Family = {
 
 const SYMBOLS = { ...SWITCHES, ...PILOT_LAMP, ...LUMINAIRES, ...DUCTS, ...BOXES, ...APPARATUS };
 
-/** A symbol as words that fit in 「」, and as a card. */
+/** A symbol as words that go before である, and as a card. */
 interface Sketch {
   words: string;
   figure: Figure;
 }
 
-export function outletSketch(outlet: Outlet): Sketch {
+function outletSketch(outlet: Outlet): Sketch {
   const sign = { kind: 'receptacle', wall: 'w', outlet } as const;
   const suffixes = suffixesOf(sign).join(' ');
-  const words = suffixes ? `コンセントに ${suffixes}` : '傍記のないコンセント';
-  return { words, figure: { image: symbolCard(sign), alt: words } };
+  const words = `図記号の傍記は${suffixes ? `「${suffixes}」` : 'なし'}`;
+  return { words, figure: { image: symbolCard(sign), alt: `コンセント。${words}` } };
 }
 
 /** How a plan would draw a pictured thing. */
 export function sketchOf(picture: string, item: Setting['item']): Sketch | undefined {
   const [outlet, symbol] = [PICTURED_OUTLETS[picture], SYMBOLS[picture]];
   if (outlet) return outletSketch(outlet);
-  return symbol ? { words: item(symbol).look, figure: figureOf(item(symbol)) } : undefined;
+  if (!symbol) return undefined;
+  // A second sentence tells of the card's own example, such as its fuse rating.
+  const [shape] = item(symbol).look.split('。');
+  return { words: `図記号は「${shape}」`, figure: figureOf(item(symbol)) };
 }

@@ -5,7 +5,7 @@ import { JOBS } from './jobs';
 import { usedAt, workAt } from './site';
 import { candidate } from './sorting';
 import type { Candidate, Sorting } from './sorting';
-import { listed, neverUsedBy, WORKS } from './works';
+import { isPipe, listed, neverUsedBy, WORKS } from './works';
 import type { Gear, Use, Work } from './works';
 
 export const GEAR = {
@@ -45,7 +45,7 @@ function sortingOf(gear: Gear, work: Work, uses: Use[], spot: Spot): Sorting {
   return {
     candidates: [...uses.map(used), ...neverUsedBy(work, gear).map(unused)],
     teach: key => ({
-      point: `${name}の工事では，${key.name}${key.fits ? 'を使う' : 'は使わない'}。`,
+      point: `${spot.mark}の部分の工事では，${key.name}${key.fits ? 'を使う' : 'は使わない'}。`,
       working: [
         reading,
         WORKS[work].nature,
@@ -95,7 +95,10 @@ const forJob = (skill: string, id: string, gear: Gear) =>
       for (const use of usedAt(spot.plan, spot.target, gear)) {
         const { candidates, teach } = sortingOf(gear, work, [use], spot);
         sortings[use.job] = {
-          candidates: [...candidates, ...sisterParts(work, use, spot)],
+          candidates: [
+            ...candidates.filter(({ picture }) => isPipe(picture) === isPipe(use.picture)),
+            ...sisterParts(work, use, spot),
+          ],
           askFit: `${spot.mark}で示す部分の工事で，${JOBS[use.job]}に使用する${GEAR[gear].noun}として，適切なものは。`,
           teach,
         };

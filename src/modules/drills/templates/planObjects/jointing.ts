@@ -31,7 +31,7 @@ function jointAt(plan: Plan, target: Target) {
     (run, at) => run.size === size && labels[at]?.includes(sizeFigure(size)),
   );
   const crimp = isThick(size) ? THICK : ringCrimp(size, runs.length);
-  const reading = `傍記は ${unique(labels).join(' と ')} なので，${sizeName(size)} の電線を ${runs.length} 本ずつ接続する。`;
+  const reading = `ボックスに集まる配線は ${runs.length} 方向で，傍記は ${unique(labels).join(' と ')}。${sizeName(size)} の電線を ${runs.length} 本ずつ接続する。`;
   return isPlain && crimp ? { crimp, reading } : undefined;
 }
 

@@ -29,7 +29,7 @@ const HOLD_NO_SWITCH = ['pic_vvf_joint_box', 'pic_pull_box'];
 
 const WAYS = {
   timber: {
-    wiring: '木造の壁の中の VVF 配線',
+    wiring: '木造の建物の VVF 隠ぺい配線',
     drawn: '管の傍記がない実線なので，VVF の隠ぺい配線である。建物は木造である。',
     box: 'pic_flush_switch_box_resin',
     mayUse: [],
@@ -37,7 +37,7 @@ const WAYS = {
     rule: 'ケーブルは壁の中を通るので，ボックスも壁に埋め込む。管をつなぐ差込口（ハブ）は要らない。',
   },
   concealed: {
-    wiring: '木造以外の壁の中の VVF 配線',
+    wiring: '木造以外の建物の隠ぺい配線',
     drawn: '管の傍記がない実線なので，VVF の隠ぺい配線である。',
     mayUse: FLUSH_PARTS,
     never: NOT_IN_A_WALL,
@@ -98,7 +98,7 @@ function sortingsOf(way: Way, subject: string, reading: string[], item: Setting[
   });
   const parts = {
     candidates: [...[box ?? [], 'pic_mounting_frame', mayUse].flat().map(usable), ...misfits],
-    askMisfit: `${subject}を壁に取り付ける工事で，一般に使用されることのない材料は。`,
+    askMisfit: `${subject}を壁に取り付ける。この工事で，一般に使用されることのない材料は。`,
     teach,
   };
   if (!box) return { parts };

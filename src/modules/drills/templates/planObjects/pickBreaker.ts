@@ -51,7 +51,7 @@ function objection(other: string, picture: string) {
   const [plate, wanted] = [PLATES[other], PLATES[picture]];
   if (!plate || !wanted) return undefined;
   const { symbol, name, sign } = LETTERS[plate.letters];
-  const byLetters = `${sign}${name}で，図記号は ${symbol} である。`;
+  const byLetters = `${sign}${name}で，図記号は「${symbol}」である。`;
   if (plate.poles === wanted.poles) return `極と素子の数は合うが，${byLetters}`;
   return plate.letters === wanted.letters
     ? `遮断器の種類は合うが，${POLES[plate.poles]}`
@@ -64,7 +64,7 @@ function explain(picture: string, { plan, target, mark }: Spot) {
   const { symbol, name, sign } = LETTERS[letters];
   const { supply } = supplyAt(plan, target.id);
   return {
-    point: `${mark}は，${SUPPLY_SYSTEMS[supply].name} の回路の${name}である。`,
+    point: `${mark}は，${SUPPLY_SYSTEMS[supply].name} の回路に使う，${name}である。`,
     working: [`種類：${symbol} は${name}。実物には，${sign}。`, `極と素子：${NEEDS[supply]}`],
   };
 }

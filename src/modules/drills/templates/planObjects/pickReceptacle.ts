@@ -25,17 +25,14 @@ function readingOf(outlet: Outlet): string[] {
   const written = suffixesOf({ kind: 'receptacle', outlet }).flatMap(suffix => {
     const [means, shows] = SUFFIXES[suffix] ?? [];
     const shown = !outlet.poles || SHOWN_ON_THREE_PHASE.includes(suffix);
-    return means ? `傍記の ${suffix} は${means}。${shown ? `${shows}。` : ''}` : [];
+    return means ? `傍記 ${suffix}：${means}。${shown ? `${shows}。` : ''}` : [];
   });
   const unwritten = [
     !outlet.outlets && '口数は 1 口',
     !outlet.amps && `定格電流は ${PLAIN_OUTLET_AMPS} A`,
     !outlet.volts && '定格電圧は 125 V',
   ].filter(Boolean);
-  return [
-    ...written,
-    ...(unwritten.length ? [`書いていない${unwritten.join('，')} と読む。`] : []),
-  ];
+  return [...written, ...(unwritten.length ? [`傍記のない項目：${unwritten.join('，')}。`] : [])];
 }
 
 export const pickReceptacle = pickTemplate({

@@ -23,8 +23,11 @@ interface Picking {
   explain?(picture: string, spot: Spot): Partial<Pick<Draft, 'point' | 'working'>>;
 }
 
-function symbolTeaching(picture: string, { plan, target, item, mark }: Spot) {
-  const [symbol, object] = [item(first(symbolsOf(plan, target.id))), item(picture)];
+const symbolAt = ({ plan, target, item }: Spot) => item(first(symbolsOf(plan, target.id)));
+
+function symbolTeaching(picture: string, spot: Spot) {
+  const { target, item, mark } = spot;
+  const [symbol, object] = [symbolAt(spot), item(picture)];
   const sign = target.type === 'device' ? target.device : undefined;
   return {
     point: `${mark}の図記号は，${symbol.name}を表す。`,
@@ -48,16 +51,16 @@ export function pickTemplate({ skill, families, asking, remember, objection, exp
     sortings(picture, spot) {
       const { plan, target, item, mark } = spot;
       const defensible = withAkin(picturesOf(plan, target.id));
+      const family = familyWith(picture) ?? {};
+      const symbol = symbolAt(spot);
       const rival = (other: string) => {
         const sketch = sketchOf(other, item);
-        const usual = sketch ? `図記号は「${sketch.words}」である。` : item(other).use;
-        return candidate(
-          item(other),
-          false,
-          objection?.(other, picture) ?? item(other).clue + usual,
-        );
+        const usual = sketch ? `${sketch.words}である。` : item(other).use;
+        const reason = objection?.(other, picture) ?? item(other).clue + usual;
+        const drawnAlike = [symbol.id, ...symbol.lookAlikes].some(id => id === family[other]);
+        return { ...candidate(item(other), false, reason), drawnAlike };
       };
-      const rivals = Object.keys(familyWith(picture) ?? {}).filter(id => !defensible.includes(id));
+      const rivals = Object.keys(family).filter(id => !defensible.includes(id));
       const key = candidate(item(picture), true, `${item(picture).clue}${mark}の図記号に合う。`);
       return {
         symbol: {
@@ -83,7 +86,7 @@ export const pickTemplates = [
     families: [LUMINAIRES, DUCTS],
     asking: () => '図記号の位置に取り付けるものは。',
     remember:
-      'CH はシャンデリヤ，CL は天井直付，DL は埋込，横線 1 本はペンダント，( ) は引掛シーリング。',
+      '円の中を読む。CH はシャンデリヤ，CL は天井直付，DL は埋込，横線 1 本はペンダント，( ) は引掛シーリング。',
   }),
   pickTemplate({
     skill: 'pick-switch',
@@ -102,7 +105,8 @@ export const pickTemplates = [
     skill: 'pick-apparatus',
     families: [APPARATUS],
     asking: () => '図記号の位置に取り付ける機器は。',
-    remember: '形の似た機器は表示を読む。μF はコンデンサ，24V はリモコン用，kV はネオン変圧器。',
+    remember:
+      '形の似た機器は表示を読む。μF はコンデンサ，24V はリモコン用，kV はネオン変圧器，24 時間の円盤はタイムスイッチ。',
     objection: (other, picture) =>
       isRelay(other) && isRelay(picture)
         ? '主回路の端子が二つの片切である。単相 200 V は 2 線とも電圧がかかるので，両切を使う。'

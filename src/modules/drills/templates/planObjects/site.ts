@@ -79,7 +79,7 @@ export function usedAt(plan: Plan, target: Target, gear: Gear): Use[] {
   return uses.filter(({ job }) => isCalledFor(job, plan, run));
 }
 
-export interface Sighting extends Use {
+interface Sighting extends Use {
   work: Work;
   run: Run;
 }

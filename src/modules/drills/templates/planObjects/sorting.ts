@@ -10,6 +10,8 @@ export interface Candidate extends Option {
   id: string;
   picture: string;
   fits: boolean;
+  /** Its symbol is easily taken for the key's. */
+  drawnAlike?: boolean;
 }
 
 type Teaching = Omit<Draft, 'stem' | 'key' | 'wrong'>;
@@ -23,7 +25,7 @@ export interface Sorting {
 }
 
 export const CHOICE_COUNT = 4;
-export const PAPERS = '電気技術者試験センター 公表問題・解答（2023年上期～2025年上期）';
+const PAPERS = '電気技術者試験センター 公表問題・解答（2023年上期～2025年上期）';
 
 export const candidate = (item: Item, fits: boolean, reason: string): Candidate => ({
   ...pictured(item, reason),
@@ -61,23 +63,18 @@ const canOppose = (key: Candidate, other: Candidate) =>
 
 const stemFor = (sorting: Sorting, fits: boolean) => (fits ? sorting.askFit : sorting.askMisfit);
 
-/** How far a look-alike is moved up a queue whose places run from 0 to 1. */
-const LOOK_ALIKE_LEAD = 0.8;
-
-/** The ids of a key and three to stand against it, mostly its look-alikes. */
+/** The ids of a key and three to stand against it, its look-alikes first. */
 export function rollChoices(sorting: Sorting, random: Random, { item }: Setting) {
   const keys = random
     .shuffle([true, false].filter(fits => stemFor(sorting, fits)))
     .flatMap(fits => random.shuffle(sorting.candidates.filter(one => one.fits === fits)));
   for (const key of keys) {
     const { lookAlikes } = item(key.picture);
-    const foils = sorting.candidates
-      .filter(other => canOppose(key, other))
-      .map(({ id, picture }) => ({
-        id,
-        place: random.fraction() - (lookAlikes.includes(picture) ? LOOK_ALIKE_LEAD : 0),
-      }))
-      .sort((a, b) => a.place - b.place);
+    const likeness = ({ picture, drawnAlike = false }: Candidate) =>
+      Number(lookAlikes.includes(picture)) + Number(drawnAlike);
+    const foils = random
+      .shuffle(sorting.candidates.filter(other => canOppose(key, other)))
+      .sort((a, b) => likeness(b) - likeness(a));
     const choices = [key, ...foils].slice(0, CHOICE_COUNT).map(({ id }) => id);
     if (choices.length === CHOICE_COUNT) return choices;
   }

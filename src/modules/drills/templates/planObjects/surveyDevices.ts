@@ -13,8 +13,8 @@ import type { Candidate, Sorting } from './sorting';
 
 type Finder = Setting['item'];
 
-const symbolWords = (picture: string, item: Finder) =>
-  `図記号は「${sketchOf(picture, item)?.words}」`;
+const located = (picture: string, fits: boolean, where: string, item: Finder) =>
+  candidate(item(picture), fits, `${sketchOf(picture, item)?.words}で，${where}。`);
 
 /** Those of the pictures that the plan plainly has, or plainly has not. */
 export function surveyed(plan: Plan, pictures: string[], item: Finder): Candidate[] {
@@ -23,17 +23,21 @@ export function surveyed(plan: Plan, pictures: string[], item: Finder): Candidat
   return pictures.flatMap(picture => {
     const places = placesOf(plan, picture);
     if (!places && possible.includes(picture)) return [];
-    const verdict = places ? `${places}にある。` : 'この配線図のどこにもない。';
-    return candidate(item(picture), !!places, `${symbolWords(picture, item)}で，${verdict}`);
+    return located(
+      picture,
+      !!places,
+      places ? `${places}にある` : 'この配線図のどこにもない',
+      item,
+    );
   });
 }
 
 const teaching = (key: Candidate, area: string, item: Finder) => ({
   point: `${key.name}は，${area}に${key.fits ? 'ある' : 'ない'}。`,
   working: [
-    `まず，器具を見分ける。${key.name}は，${item(key.picture).clue}`,
-    `次に，図記号に直して探す。${key.reason}`,
-    `ほかの三つの図記号は，どれも${area}に${key.fits ? 'ない' : 'ある'}。`,
+    `見分ける：${item(key.picture).clue}これが${key.name}である。`,
+    `探す：${key.reason}`,
+    `確かめる：ほかの三つの図記号は，どれも${area}に${key.fits ? 'ない' : 'ある'}。`,
   ],
   explanationFigure: sketchOf(key.picture, item)?.figure,
   source: SYMBOL_SOURCE,
@@ -80,11 +84,7 @@ const roomSurvey = unmarked({ skill: 'survey-materials', id: 'survey-room' }, ({
   const sortings = askableRooms(plan).map(
     ({ place, focus, present, absent }): [string, Sorting] => {
       const judged = (fits: boolean) => (picture: string) =>
-        candidate(
-          item(picture),
-          fits,
-          `${symbolWords(picture, item)}で，${place}に${fits ? 'ある' : 'はない'}。`,
-        );
+        located(picture, fits, `${place}に${fits ? 'ある' : 'はない'}`, item);
       const drawn = present.filter(picture => sketchOf(picture, item));
       return [
         place,

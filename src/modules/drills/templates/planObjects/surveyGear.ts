@@ -9,17 +9,15 @@ import { USED_ON, worksOn } from './site';
 import { candidate } from './sorting';
 import type { Candidate, Sorting } from './sorting';
 import { surveyed } from './surveyDevices';
-import { listed, neverUsedBy, usedBy, WORKS } from './works';
+import { isPiped, listed, neverUsedBy, usedBy, WORKS } from './works';
 import type { Gear, Work } from './works';
-
-const isPiped = (work: Work) => !!WORKS[work].ownParts.enclose;
 
 /** The conduits, and the trough, that no run of the plan is in. */
 export const absentWorks = (plan: Plan) =>
   keysOf(WORKS).filter(work => isPiped(work) && !worksOn(plan).includes(work));
 
 export const absence = (work: Work) =>
-  `この配線図に，${WORKS[work].name}の配線（かっこの中が ${WORKS[work].code}）はない。`;
+  `この配線図に，${WORKS[work].name}の配線（かっこの中が「${WORKS[work].code}」）はない。`;
 
 /** A tool is only counted out when every work of the plan that takes tools never uses it. */
 function unusedWith(plan: Plan, absent: Work, gear: Gear) {

@@ -2,14 +2,15 @@ import type { Plan } from '../../../plan';
 import { unique } from '../../../wiring';
 import type { Setting } from '../../template';
 import { survey } from './forms';
+import { GEAR } from './gear';
 import { JOBS } from './jobs';
 import type { Job } from './jobs';
 import { runName } from './rooms';
 import { USED_ON } from './site';
 import { pairOf } from './sorting';
-import type { Candidate, Sorting } from './sorting';
+import type { Candidate } from './sorting';
 import { absence, absentWorks } from './surveyGear';
-import { listed, neverUsedBy, WORKS } from './works';
+import { isPipe, listed, neverUsedBy, WORKS } from './works';
 import type { Work } from './works';
 
 /** A tool or part, and what it is used on. */
@@ -42,19 +43,17 @@ const SLEEVE_PAIRS: Pair[] = [
 const DIRECT_JOBS: Job[] = ['couple', 'toBox', 'fix', 'cut', 'ream', 'bend', 'thread'];
 
 const pipeOf = (work: Work) => WORKS[work].ownParts.enclose;
-const isPipe = (picture: string) =>
-  Object.values(WORKS).some(kit => kit.ownParts.enclose === picture);
 
 function pairsOn(plan: Plan, item: Setting['item']): Pair[] {
-  const sightings = [...USED_ON.parts(plan), ...USED_ON.tools(plan)];
-  const matched = sightings
-    .filter(({ job }) => DIRECT_JOBS.includes(job))
-    .map(({ picture, job, work, run }) => ({
-      picture,
-      partner: pipeOf(work) ?? 'pic_vvf_2c',
-      fits: true,
-      reason: `${runName(plan, run)}で，${JOBS[job]}に${item(picture).name}を使う。`,
-    }));
+  const sightings = [...USED_ON.parts(plan), ...USED_ON.tools(plan)].filter(({ job }) =>
+    DIRECT_JOBS.includes(job),
+  );
+  const matched = sightings.map(({ picture, job, work, run }) => ({
+    picture,
+    partner: pipeOf(work) ?? 'pic_vvf_2c',
+    fits: true,
+    reason: `${runName(plan, run)}で，${JOBS[job]}に${item(picture).name}を使う。`,
+  }));
   // Two kinds of conduit can be joined, so they are never called a wrong pair.
   const wrongWith = (work: Work, pictures: string[], why: (picture: string) => string) => {
     const partner = pipeOf(work);
@@ -66,7 +65,7 @@ function pairsOn(plan: Plan, item: Setting['item']): Pair[] {
     wrongWith(
       work,
       [...neverUsedBy(work, 'parts'), ...neverUsedBy(work, 'tools')],
-      picture => `${item(picture).name}は，${item(picture).use}${WORKS[work].name}には使わない。`,
+      picture => `${item(picture).name}は別の工事のためのもので，${WORKS[work].name}には使わない。`,
     ),
   );
   const offThePlan = absentWorks(plan).flatMap(work =>
@@ -85,41 +84,42 @@ export const pairFigureId = (picture: string, partner: string) =>
 
 export const pairAlt = (looks: readonly string[]) => `二つの組。${looks.join('。もう一つは，')}`;
 
-function sortingOf(candidates: Candidate[]): Sorting {
-  return {
-    candidates,
-    askMisfit: 'この配線図の工事で，一緒に使う材料や工具を二つずつ示す。組合せが誤っているものは。',
-    teach: key => ({
-      point: '二つが互いに合い，しかもこの配線図の工事で使うものかを確かめる。',
-      working: [key.reason, 'ほかの三つは，どれも互いに合い，この配線図に使う場所がある。'],
-      remember: '附属品は管ごとに専用。止めねじは E，らせんの溝は F2，滑らかな樹脂は VE，爪は PF。',
-    }),
-  };
-}
+const captioned = ({ picture, partner, fits, reason }: Pair, item: Setting['item']) =>
+  pairOf(item(picture), item(partner), fits, reason);
 
-function composed({ picture, partner, fits, reason }: Pair, item: Setting['item']): Candidate {
+function composed(pair: Pair, item: Setting['item']): Candidate {
+  const { picture, partner } = pair;
   const both = [partner, picture].map(item);
   return {
-    ...pairOf(item(picture), item(partner), fits, reason),
+    ...captioned(pair, item),
     text: undefined,
     name: both.map(({ name }) => name).join('と'),
     figure: { image: pairFigureId(picture, partner), alt: pairAlt(both.map(({ look }) => look)) },
   };
 }
 
-const SKILL = 'survey-pairs';
-
-const named = survey({ skill: SKILL }, (plan, item) =>
-  sortingOf(
-    pairsOn(plan, item).map(({ picture, partner, fits, reason }) =>
-      pairOf(item(picture), item(partner), fits, reason),
-    ),
-  ),
-);
-
-const pictured = survey({ skill: SKILL }, (plan, item) =>
-  sortingOf(pairsOn(plan, item).map(pair => composed(pair, item))),
-);
+const pairSurvey = (shown: typeof captioned) =>
+  survey({ skill: 'survey-pairs' }, (plan, item) => {
+    const pairs = pairsOn(plan, item);
+    const candidates = pairs.map(pair => shown(pair, item));
+    const looksOf = (key: Candidate) =>
+      [pairs[candidates.indexOf(key)]?.partner ?? [], key.picture]
+        .flat()
+        .map(id => `${item(id).name}：${item(id).clue}`);
+    return {
+      candidates,
+      askMisfit:
+        'この配線図の工事で，一緒に使う材料や工具を二つずつ示す。組合せが誤っているものは。',
+      teach: key => ({
+        point: '二つが互いに合い，しかもこの配線図で使うものかを確かめる。',
+        working: [...looksOf(key), key.reason],
+        remember: `${GEAR.parts.remember}リングスリーブは黄色の柄。`,
+      }),
+    };
+  });
 
 /** An exam shows each pair as a fixed figure. A drill has none, so it names one of the two. */
-export const surveyPairs = { ...named, withGivens: pictured.withGivens };
+export const surveyPairs = {
+  ...pairSurvey(captioned),
+  withGivens: pairSurvey(composed).withGivens,
+};

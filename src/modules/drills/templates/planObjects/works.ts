@@ -167,6 +167,12 @@ export function usedBy(work: Work, gear: Gear): Use[] {
   return listed(gear === 'tools' ? tools : { ...ownParts, ...commonParts });
 }
 
+export const isPiped = (work: Work) => !!WORKS[work].ownParts.enclose;
+
+/** A conduit or trough, as against what goes on one. */
+export const isPipe = (picture: string) =>
+  Object.values(WORKS).some(({ ownParts }) => ownParts.enclose === picture);
+
 /** Threadless fittings also go on a 薄鋼電線管, whose outer diameter is the same. */
 const lendsPartsTo = (lender: Work, work: Work) =>
   lender === work || (lender === 'threadless' && work === 'threaded');
