@@ -1,23 +1,19 @@
 import type { Point } from '../../../drawing';
 import { boxOf, marksOf } from '../../../drawing/plan';
+import { closed, encloses } from '../../../drawing/plan/regions';
 import { deviceOf, labelOf, SUPPLY_SYSTEMS } from '../../../plan';
-import type { Blank, Plan, Room, Run, Supply, Target } from '../../../plan';
+import type { Blank, Plan, Run, Supply, Target } from '../../../plan';
 import { first, leastBy, neighbours } from '../../../wiring';
 
 /** Between two symbols, a shorter run shows too few dashes to be told from another kind. */
 const LEAST_LEGIBLE_RUN = 70;
 
-function isInside([x, y]: Point, { outline }: Room): boolean {
-  const crossed = neighbours([...outline, first(outline)]).filter(
-    ([[ax, ay], [bx, by]]) => ay > y !== by > y && x < ax + ((y - ay) * (bx - ax)) / (by - ay),
-  );
-  return crossed.length % 2 === 1;
-}
-
 /** The floor and the innermost named room at a point, as far as the sheet names them. */
 export function roomAt({ floors }: Plan, at: Point): string {
   const around = floors.flatMap(({ title, rooms }) =>
-    rooms.filter(room => isInside(at, room)).map(room => ({ title, ...room })),
+    rooms
+      .filter(room => encloses(neighbours(closed(room.outline)), at))
+      .map(room => ({ title, ...room })),
   );
   const [room] = leastBy(around, ({ outline }) => boxOf(outline).width * boxOf(outline).height);
   return [room?.title ?? '平面図', room?.name].filter(Boolean).join('の');
