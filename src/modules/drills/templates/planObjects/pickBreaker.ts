@@ -36,7 +36,7 @@ const POLES = {
   '2P1E': '2極1素子（2P1E）で，100 V の分岐回路専用である。',
   '2P2E': '2極2素子（2P2E）で，電線が 2 本の回路用である。',
   '3P2E': '白いリード線のある中性線欠相保護付で，単相3線式用である。',
-  '3P3E': '3極3素子（3P3E）で，中性線欠相保護のリード線はない。',
+  '3P3E': '3極3素子（3P3E）の三相用で，欠相保護のリード線はない。',
 };
 
 const NEEDS: Record<Supply, string> = {
@@ -51,11 +51,11 @@ function objection(other: string, picture: string) {
   const [plate, wanted] = [PLATES[other], PLATES[picture]];
   if (!plate || !wanted) return undefined;
   const { symbol, name, sign } = LETTERS[plate.letters];
-  const byLetters = `${sign}${name}で，図記号は「${symbol}」である。`;
-  if (plate.poles === wanted.poles) return `極と素子の数は合うが，${byLetters}`;
-  return plate.letters === wanted.letters
-    ? `遮断器の種類は合うが，${POLES[plate.poles]}`
-    : `${byLetters}また，${POLES[plate.poles]}`;
+  if (plate.letters !== wanted.letters) {
+    return `${sign}${name}（${plate.poles}）で，図記号は「${symbol}」である。`;
+  }
+  const hasSamePoles = plate.poles[0] === wanted.poles[0];
+  return `遮断器の種類は合うが，${hasSamePoles ? '' : '極の数が違う。'}${POLES[plate.poles]}`;
 }
 
 function explain(picture: string, { plan, target, mark }: Spot) {

@@ -69,13 +69,15 @@ function isCalledFor(job: Job, plan: Plan, run: Run): boolean {
   return conditions[job] ?? true;
 }
 
-/** What is used at a target. The pictured parts are not those of 厚鋼 or HIVE conduit. */
+/** The pictured parts are not those of 厚鋼 or HIVE conduit. */
+const isAsPictured = ({ conduit }: Run) => !conduit || !!CONDUIT_TYPES[conduit.type].picture;
+
 export function usedAt(plan: Plan, target: Target, gear: Gear): Use[] {
   const work = workAt(plan, target);
   const uses = work ? usedBy(work, gear) : [];
   if (target.type !== 'run') return uses;
   const { run } = target;
-  if (gear === 'parts' && run.conduit && !CONDUIT_TYPES[run.conduit.type].picture) return [];
+  if (gear === 'parts' && !isAsPictured(run)) return [];
   return uses.filter(({ job }) => isCalledFor(job, plan, run));
 }
 
@@ -89,7 +91,7 @@ const sightings = (gear: Gear) =>
     const firstSeen = new Map<string, Sighting>();
     for (const target of targetsOf(plan)) {
       const work = workAt(plan, target);
-      if (!work || target.type !== 'run') continue;
+      if (!work || target.type !== 'run' || !isAsPictured(target.run)) continue;
       for (const use of usedAt(plan, target, gear)) {
         const key = `${work} ${use.picture}`;
         if (!firstSeen.has(key)) firstSeen.set(key, { ...use, work, run: target.run });
