@@ -3,6 +3,7 @@ import {
   BASE_AMPACITY,
   conductorName,
   deratedAmpacity,
+  DERATING_BANDS,
   deratingBand,
   isStranded,
 } from '../../../electrical/distribution';
@@ -16,6 +17,7 @@ import { amps, conductorSize, positive, wholeCount } from './quantities';
 import { SOURCES } from './sources';
 import {
   ampacityTable,
+  bandName,
   factorText,
   sizeHeading,
   sizeNumber,
@@ -34,9 +36,12 @@ const CONDUITS = {
 };
 const CABLES = { vvf: '平形（VVF）', vvr: '丸形（VVR）' };
 const ASKED_SIZES: ConductorSize[] = ['1.6mm', '2.0mm', '2.6mm', '3.5mm2', '5.5mm2', '8mm2'];
+const MOST_WIRES = 8;
 
-/** Nearer than this, a wrong choice could pass for another rounding of the key. */
+/** Nearer than this, two choices could pass for roundings of one value. */
 const LEAST_GAP_A = 3;
+/** The shares of the key between which a number still looks like some wire's allowable current. */
+const [LEAST_SHARE, MOST_SHARE] = [0.55, 2.3];
 
 const conduit = v.picklist(['steel', 'pf', 've']);
 
@@ -68,6 +73,16 @@ function baseTable(size: ConductorSize) {
   };
 }
 
+const spacedAround = (keyA: number, slips: Outcome[]) =>
+  slips
+    .filter(([slip]) => slip >= keyA * LEAST_SHARE && slip <= keyA * MOST_SHARE)
+    .reduce<Outcome[]>((kept, slip) => {
+      const taken = [keyA, ...kept.map(([other]) => other)];
+      return taken.every(other => Math.abs(slip[0] - other) >= LEAST_GAP_A)
+        ? [...kept, slip]
+        : kept;
+    }, []);
+
 function askDerated(asked: string, size: ConductorSize, wires: number): Draft {
   const { factor } = deratingBand(wires);
   const [baseA, keyA] = [BASE_AMPACITY[size], deratedAmpacity(size, factor)];
@@ -78,13 +93,16 @@ function askDerated(asked: string, size: ConductorSize, wires: number): Draft {
       `${conductorName(other)} の ${amps(BASE_AMPACITY[other])} と取り違えて，係数を掛けた値である。`,
     ]),
     [deratedAmpacity(size, factor ** 2), '電流減少係数を 2 回掛けた値である。'],
-    [Math.round(keyA / wires), '係数を掛けたあと，さらに本数で割った値である。'],
+    ...DERATING_BANDS.filter(({ least }) => least <= MOST_WIRES).map((band): Outcome => [
+      deratedAmpacity(size, band.factor),
+      `示された係数でなく，${bandName(band)}のときの ${factorText(band.factor)} を掛けた値である。`,
+    ]),
   ];
   return {
     stem: `${asked}の許容電流［A］は。\n${conditions(factor)}`,
     ...numericOptions(
       [keyA, `${conductorName(size)} の ${amps(baseA)} に，電流減少係数を掛けた値である。`],
-      slips.filter(([slip]) => Math.abs(slip - keyA) >= LEAST_GAP_A),
+      spacedAround(keyA, slips),
     ),
     point: '電線をまとめて収めると熱がこもるので，もとの許容電流に電流減少係数を掛ける。',
     working: [
@@ -105,7 +123,7 @@ export const ampacityTemplates = [
     roll: random => ({
       conduit: random.pick(conduit.options),
       size: random.pick(ASKED_SIZES),
-      wires: random.pick([2, 3, 4, 4, 5, 6, 7, 8]),
+      wires: random.pick([2, 3, 4, 4, 5, 6, 7, MOST_WIRES]),
     }),
     ask: ({ size, wires, ...run }) =>
       askDerated(

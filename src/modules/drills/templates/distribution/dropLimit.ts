@@ -61,8 +61,7 @@ export const dropLimitTemplates = [
         mostDropV: random.int(2, 5),
         thinnestMm2: random.pick(sizing.entries.thinnestMm2.options),
       };
-      const adequate = offered(givens).filter(wire => wire.adequate).length;
-      return adequate > 0 && adequate < 4 ? givens : undefined;
+      return offered(givens).some(wire => wire.adequate) ? givens : undefined;
     },
     ask(givens) {
       const { lengthM, loadA, mostDropV } = givens;
@@ -75,7 +74,7 @@ export const dropLimitTemplates = [
       };
       const line = twoWireSketch([{ length: metres(lengthM), load: amps(loadA) }]);
       return {
-        stem: `こう長 ${metres(lengthM)} の単相 2 線式の配線で，図の抵抗負荷に ${amps(loadA)} を流す。電圧降下を ${volts(mostDropV)} 以下に抑えられる電線のうち，最も細いものの断面積［mm²］は。\nただし，電線 1 線の抵抗は表の値とする。`,
+        stem: `こう長 ${metres(lengthM)} の単相 2 線式の配線で，図の抵抗負荷に ${amps(loadA)} を流す。表の電線のうち，電圧降下を ${volts(mostDropV)} 以下に抑えられる最も細いものの断面積［mm²］は。\nただし，電線 1 線の抵抗は表の値とする。`,
         figure: framed(gridSketch(table, line)),
         ...options,
         point: '電圧降下 2rI が限度に収まる電線のうち，最も細いものを選ぶ。',

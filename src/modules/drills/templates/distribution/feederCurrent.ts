@@ -115,7 +115,14 @@ function askCurrent(loads: Loads): Draft {
         [undemanded, '需要率を掛け忘れた値である。'],
         ...wrongCases(loads),
         [motorFactor * (motorA + otherA), '電熱器の分まで割り増しした値である。'],
-        [motorFactor * motorA, '電熱器の分を足し忘れた値である。'],
+        [
+          motorFactor * Math.max(motorA, otherA),
+          `${motorA >= otherA ? '電熱器' : '電動機'}の分を足し忘れた値である。`,
+        ],
+        [
+          smallMotorFactor * (motorA + otherA),
+          `条件を確かめず，負荷の合計を ${smallMotorFactor} 倍した値である。`,
+        ],
         [feederBreaker(loads).byLoadsA, '幹線の遮断器を決める式 3I_{M} + I_{H} の値である。'],
       ],
     ),

@@ -89,11 +89,12 @@ it.each([
   expect(() => ask(id, givens)).toThrow(message);
 });
 
-it('never offers two roundings of one allowable current', () => {
+it('offers neither two roundings of one allowable current nor one that no wire could have', () => {
   for (const size of ['1.6mm', '2.0mm', '2.6mm', '3.5mm2', '5.5mm2', '8mm2']) {
     for (const wires of [2, 4, 5, 7]) {
       const { key, wrong } = ask('conduit-ampacity', { conduit: 'steel', size, wires });
       expect(wrong.filter(({ rank }) => Math.abs(rank - key.rank) < 2)).toEqual([]);
+      expect(wrong.filter(({ rank }) => rank < 10 || rank > 2.5 * key.rank)).toEqual([]);
     }
   }
 });

@@ -42,7 +42,9 @@ export const neutralCurrentTemplates = [
     roll(random) {
       const sizes = [400, 600, 800, 1000, 1200, 1600, 2000];
       const first = random.pick(sizes);
-      const loadsW: [number, number] = [first, random.pick(sizes.filter(one => one !== first))];
+      // Nearly equal loads would leave the key the only small number among the choices.
+      const unlike = sizes.filter(one => 4 * Math.abs(one - first) >= one + first);
+      const loadsW: [number, number] = [first, random.pick(unlike)];
       return { loadsW, outerW: random.pick([undefined, undefined, 2000, 3000]) };
     },
     ask({ loadsW, outerW = 0 }) {

@@ -74,11 +74,12 @@ function askVoltage(circuit: Circuit, name: v.InferOutput<typeof load>): Draft {
         [outerV - share, 'もう一方の負荷の電圧である。電圧は抵抗の大きい側ほど高い。'],
         [halfSupplyV, '断線する前の電圧である。負荷が等しくなければ，断線で電圧は変わる。'],
         [outerV, '2 つの負荷の電圧の合計である。'],
-        [
-          share / 2,
-          `${volts(outerV)} ではなく，${volts(halfSupplyV)} を抵抗の比で分けた値である。`,
-        ],
-        [0, '中性線が切れても，外側の 2 本を通って電流は流れ続ける。'],
+        share > halfSupplyV
+          ? [
+              share / 2,
+              `${volts(outerV)} ではなく，${volts(halfSupplyV)} を抵抗の比で分けた値である。`,
+            ]
+          : [0, '中性線が切れても，外側の 2 本を通って電流は流れ続ける。'],
       ],
       0,
     ),

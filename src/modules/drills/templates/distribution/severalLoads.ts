@@ -6,6 +6,7 @@ import type { Draft } from '../../draft';
 import { numericOptions } from '../../numeric';
 import type { Outcome } from '../../numeric';
 import { defineTemplate } from '../../template';
+import { believable } from '../believable';
 import { framed } from './figures/grid';
 import { crossingName, sectionName, twoWireSketch } from './figures/twoWire';
 import { amps, isMultiple, ohms, positive, volts, watts } from './quantities';
@@ -42,6 +43,7 @@ function summed(given: Sections, { name, of, power, unit }: typeof DROP) {
       share,
       `${sectionName(at)}の${name}しか数えていない。`,
     ]),
+    [total * 1.5, '電線 3 本分として，2 倍でなく 3 倍した値である。'],
   ];
   const steps = shares.map((flow, at) => {
     const beyond = given.slice(at).map(one => num(one.loadA));
@@ -85,7 +87,10 @@ function askTotal(given: Sections, quantity: typeof DROP, wanted: string): Draft
   return {
     stem: `${setUp(given)}${wanted}は。\n${runCondition(given[0])}`,
     figure: stemFigure(given),
-    ...numericOptions([total, `各区間の電流で求めた往復分の${quantity.name}の合計である。`], slips),
+    ...numericOptions(
+      [total, `各区間の電流で求めた往復分の${quantity.name}の合計である。`],
+      believable(total, slips),
+    ),
     working: [...steps, `合計は ${terms.join(' + ')} = ${quantity.unit(total)}`],
     ...teaching,
   };
@@ -106,7 +111,7 @@ function askOtherEnd(given: Sections, known: 'supply' | 'farEnd', knownV: number
       [after(total), `電圧降下の合計 ${volts(total)} の分だけ，${from}より${comparison}。`],
       [
         ...slips.map(([drop, reason]): Outcome => [after(drop), reason]),
-        [after(-total), '足し引きが逆である。電圧は電源に近いほど高い。'],
+        [knownV, `${from}の電圧そのもので，電線での電圧降下を考えていない。`],
       ],
     ),
     working: [

@@ -22,7 +22,7 @@ const skill = 'drop-single-load';
 const givens = v.object({ ...route.entries, loadW: positive, loadV: positive });
 type Givens = v.InferOutput<typeof givens>;
 
-/** A line that drops one to six volts, in whole volts. */
+/** A line that drops two to six volts, in whole volts. */
 export function rollRoute(random: Random) {
   const ohmPerKm = random.pick([2, 2.5, 4, 5]);
   const routes = [10, 15, 20, 25, 30].flatMap(loadA =>
@@ -31,7 +31,7 @@ export function rollRoute(random: Random) {
       return { lengthM, ohmPerKm, loadA, drop };
     }),
   );
-  return random.pick(routes.filter(({ drop }) => isMultiple(drop, 1) && drop <= 6));
+  return random.pick(routes.filter(({ drop }) => isMultiple(drop, 1) && drop >= 2 && drop <= 6));
 }
 
 function roll(random: Random): Givens {
@@ -49,6 +49,7 @@ function lineOf(line: Givens) {
     [drop * 2, 'こう長を往復に直したうえで，さらに 2 倍して計算した値である。'],
     [drop * 1.5, '電線 3 本分の 3rI で計算した値である。電線は 2 本である。'],
     [threePhaseDrop(wireOhm, loadA), '三相 3 線式の式 √3 rI で計算した値である。'],
+    [drop * 3, 'こう長を往復に直したうえで，3rI で計算した値である。'],
   ];
   const drawn = (labels: object) =>
     framed(twoWireSketch([{ load: watts(loadW), ...labels }], { farEnd: volts(loadV) }));
@@ -103,8 +104,8 @@ export const singleLoadTemplates = [
         ...numericOptions(
           [loadV + drop, '負荷の電圧に，往復 2 本分の電圧降下を足した値である。'],
           [
-            [loadV - drop, '電圧降下を引いている。電源の電圧は負荷の電圧より高い。'],
             ...dropSlips.map(([slip, reason]): Outcome => [loadV + slip, reason]),
+            [loadV, '負荷の電圧そのもので，電線での電圧降下を足していない。'],
           ],
         ),
         point: '電源の電圧は，負荷の電圧より電圧降下 2rI の分だけ高い。',
@@ -117,7 +118,7 @@ export const singleLoadTemplates = [
     givens,
     roll,
     ask(line) {
-      const { wireOhm, loadA, drop, asking } = lineOf(line);
+      const { wireOhm, loadA, asking } = lineOf(line);
       const loss = twoWireLoss(wireOhm, loadA);
       const step = `電力損失は 2rI² = 2 × ${num(wireOhm)} × ${num(loadA)}² = ${watts(loss)}`;
       return {
@@ -128,7 +129,8 @@ export const singleLoadTemplates = [
             [loss / 2, '帰りの電線を忘れた，1 本分の損失 rI² である。'],
             [threePhaseLoss(wireOhm, loadA), '三相 3 線式の式 3rI² で計算した値である。'],
             [loss * 2, 'こう長を往復に直したうえで，さらに 2 倍した値である。'],
-            [drop, '電流を 2 乗していない。2rI は電圧降下の式である。'],
+            [loss / 4, 'こう長を往復の長さとみて半分にし，1 本分だけを数えた値である。'],
+            [loss * 4, '行きと帰りの電流を足してから，2rI² に入れた値である。'],
           ],
         ),
         point: '電線 1 本の損失は rI² で，単相 2 線式ではその 2 本分になる。',

@@ -14,6 +14,7 @@ import { num } from '../../../text';
 import { numericOptions } from '../../numeric';
 import type { Outcome } from '../../numeric';
 import { defineTemplate } from '../../template';
+import { believable } from '../believable';
 import { framed, gridSketch } from './figures/grid';
 import { tapLadderSketch, tapSketch } from './figures/tap';
 import { oddOneOut } from './oddOneOut';
@@ -104,16 +105,16 @@ export const tapRuleTemplates = [
         [feederA * 0.7, '電流減少係数の 0.70 と取り違えた値である。'],
       ];
       if (branchA) {
-        slips.splice(1, 0, [
-          tapLeastAmpacity(branchA, tier),
-          `分岐側の遮断器の定格電流に ${share} を掛けた値である。`,
-        ]);
+        slips.push([branchA, '分岐側の遮断器の定格電流である。a–b 間は，幹線の遮断器で決まる。']);
       }
       const branch = branchA ? amps(branchA) : undefined;
       return {
         stem: `${setUp(feederA)}分岐点 a から ${metres(lengthM)} 先の b に分岐回路の配線用遮断器を置くとき，a–b 間の電線に最低限必要な許容電流［A］は。`,
         figure: framed(tapSketch({ feederA, length: metres(lengthM), branch })),
-        ...numericOptions([leastA, `幹線の遮断器の定格電流の ${share} である。`], slips),
+        ...numericOptions(
+          [leastA, `幹線の遮断器の定格電流の ${share} である。`],
+          believable(leastA, slips, 3),
+        ),
         working: leastSteps(feederA, lengthM),
         ...teaching(feederA, tier),
       };
@@ -185,7 +186,7 @@ export const tapRuleTemplates = [
       );
       const tap = tapSketch({ feederA, length: metres(lengthM) });
       return {
-        stem: `${setUp(feederA)}分岐点 a から分岐回路の配線用遮断器 b までが ${metres(lengthM)} のとき，a–b 間に使える表のケーブルのうち，最も細いものの断面積［mm²］は。`,
+        stem: `${setUp(feederA)}分岐点 a から分岐回路の配線用遮断器 b までが ${metres(lengthM)} のとき，表のケーブルのうち，a–b 間に使える最も細いものの断面積［mm²］は。`,
         figure: framed(gridSketch(ampacityTable(LISTED_CABLES, cableAmpacity), tap)),
         ...options,
         working: [

@@ -1,15 +1,11 @@
 import * as v from 'valibot';
-import {
-  neutralCurrent,
-  threePhaseLoss,
-  threeWireLoss,
-  twoWireDrop,
-} from '../../../electrical/distribution';
+import { neutralCurrent, threePhaseLoss, threeWireLoss } from '../../../electrical/distribution';
 import type { Random } from '../../../random';
 import { num } from '../../../text';
 import type { Draft } from '../../draft';
 import { numericOptions } from '../../numeric';
 import { defineTemplate } from '../../template';
+import { believable } from '../believable';
 import { framed } from './figures/grid';
 import { threeWireSketch } from './figures/threeWire';
 import { formulaTemplate } from './lineFormula';
@@ -58,9 +54,12 @@ function askBalanced({ wireOhm, loadA }: BalancedLine, byPower: boolean): Draft 
           threePhaseLoss(wireOhm, loadA),
           `中性線にも ${amps(loadA)} が流れるとして，3 本分を数えた値である。`,
         ],
-        byPower
-          ? [loss / 4, '消費電力を 200 V で割り，電流を半分に見積もった値である。']
-          : [twoWireDrop(wireOhm, loadA), '電流を 2 乗せず，2rI で計算した値である。'],
+        [
+          loss / 4,
+          byPower
+            ? '消費電力を 200 V で割り，電流を半分に見積もった値である。'
+            : '負荷の電流が，外側の 2 本に半分ずつ分かれるとした値である。',
+        ],
         [loss * 2, '負荷ごとに往復 2 本，合わせて 4 本分を数えた値である。'],
         [loss * 3, `中性線に，和の ${amps(2 * loadA)} が流れるとした値である。`],
       ],
@@ -112,13 +111,18 @@ export const threeWireLossTemplates = [
         figure: framed(threeWireSketch(labels)),
         ...numericOptions(
           [loss, '3 本の電線の損失を，それぞれの電流で求めた合計である。'],
-          [
+          believable(loss, [
             [outers, '中性線の損失を見落とした値である。'],
             [outers * 2, '負荷ごとに往復 2 本分の損失を数えた値である。'],
             [outers + wireOhm * (first + second) ** 2, '中性線に電流の和が流れるとした値である。'],
             [wireOhm * Math.max(...loadsA) ** 2, '電流が最も大きい電線 1 本だけの損失である。'],
             [loss - outers, '中性線だけの損失である。'],
-          ],
+            [
+              threePhaseLoss(wireOhm, Math.max(...loadsA)),
+              '3 本とも，大きいほうの電流が流れるとした値である。',
+            ],
+            [2 * outers - loss, '中性線の損失を，足さずに引いた値である。'],
+          ]),
         ),
         point: '負荷が等しくないときは，中性線にも電流の差が流れて損失が生じる。',
         working: [

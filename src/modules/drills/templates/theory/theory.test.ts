@@ -44,6 +44,13 @@ describe.each(theoryTemplates.map(({ id }) => id))('%s', id => {
     });
   });
 
+  test('no wrong number but 0 is five times the key, or a fifth of it', () => {
+    for (const { key, wrong } of drafts) {
+      const ratios = wrong.filter(({ rank }) => rank).map(({ rank }) => rank / key.rank);
+      expect(ratios.filter(ratio => ratio >= 5 || ratio <= 1 / 5)).toEqual([]);
+    }
+  });
+
   test('each sum in the working is right, and the last step reaches a numeric key', () => {
     for (const { working, key } of drafts) {
       const wrongSums = working

@@ -24,6 +24,10 @@ export const say = (words: TemplateStringsArray, ...values: (string | number)[])
 export const comesTo = (value: number, shown = rounded(value)) =>
   say`${isClose(shown, value) ? '=' : '≒'} ${shown}`;
 
+/** To follow a particle: ` 4`, or `約 11.6`. */
+export const about = (value: number) =>
+  say`${isClose(rounded(value), value) ? '' : '約'} ${rounded(value)}`;
+
 export function duration(minutes: number): string {
   const [hours, rest] = [Math.floor(minutes / 60), minutes % 60];
   return [hours && `${hours} 時間`, rest && `${rest} 分${hours ? '' : '間'}`]

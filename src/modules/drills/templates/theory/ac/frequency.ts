@@ -99,9 +99,9 @@ const coilReactance = defineTemplate({
         [ohms, '2π に，周波数とインダクタンス［H］を掛けた値である。'],
         [
           [ohms / 2, '2πfL の 2 が抜けている。'],
-          [hertz * henries, '2π を掛けていない。'],
+          [2 * hertz * henries, '2πfL の π が抜けている。'],
           [(ohms * otherMains) / hertz, `${otherMains} Hz のときの値である。`],
-          [ohms * 10, 'mH を H に直すのに，100 で割っている。'],
+          [ohms * 2, '2πfL の 2 を，2 回掛けている。'],
           [ohms * BY_HAND.root2, '最大値を求めるときの √2 を，余分に掛けている。'],
         ],
       ),

@@ -2,10 +2,10 @@ import * as v from 'valibot';
 import { BY_HAND } from '../../../../electrical/theory';
 import type { Draft } from '../../../draft';
 import { defineTemplate } from '../../../template';
-import { numberChoices } from '../choices';
+import { misfits, numberChoices } from '../choices';
 import { positive } from '../givens';
 import { part } from '../schematic/net';
-import { say } from '../wording';
+import { about, say } from '../wording';
 import { AC_SOURCE, rollSeriesLoad, seriesFigure, seriesLoad, solveSeries } from './loads';
 import type { SeriesLoad } from './loads';
 
@@ -35,7 +35,6 @@ function askPartVoltage(load: SeriesLoad, ofResistor: boolean): Draft {
         [volts - other.across, `電源の電圧から${other.name}の電圧を，そのまま引いている。`],
         [volts, `電源の電圧がすべて${own.name}に加わるとしている。`],
         [(volts * own.ohms) / (resistance + reactance), ADDED],
-        [(volts * impedance) / own.ohms, `${own.name}とインピーダンスの比を，逆にして掛けている。`],
         [volts / 2, '電源の電圧が半分ずつに分かれるとしている。'],
         [volts * (own.ohms / impedance) ** 2, '電圧が，R と X の 2 乗の比に分かれるとしている。'],
       ],
@@ -62,6 +61,7 @@ function askSupply(load: SeriesLoad): Draft {
         [Math.abs(r - x), '2 つの電圧の差をとっている。'],
         [(r + x) / 2, '2 つの電圧の平均である。'],
         [r, '抵抗の電圧だけで，コイルの電圧を入れていない。'],
+        [2 * Math.max(r, x), '大きいほうの電圧が，抵抗にもコイルにも加わるとして足している。'],
         [load.volts * BY_HAND.root2, '電源電圧の最大値である。交流の電圧は，ふつう実効値で表す。'],
       ],
     ),
@@ -90,7 +90,14 @@ function askReactance(load: SeriesLoad): Draft {
         [impedance, '回路全体のインピーダンスである。'],
         [impedance + resistance, 'インピーダンスに抵抗を足している。'],
         [impedance / 2, 'インピーダンスの半分をコイルの分としている。'],
-        [reactance ** 2, 'Z²−R² の平方根をとっていない。'],
+        [resistance, '抵抗の値そのもので，リアクタンスがこれと等しいとは限らない。'],
+        [Math.hypot(impedance, resistance), 'Z² から R² を引くところで，足している。'],
+        ...misfits(
+          reactance,
+          other =>
+            `この値なら，電流は${about(volts / Math.hypot(resistance, other))} A になるはずである。`,
+          [0.75],
+        ),
       ],
     ),
     point: '電圧÷電流でインピーダンスを出し，直角三角形の残りの辺を求める。',
@@ -133,6 +140,11 @@ const current = defineTemplate({
           [volts / (resistance + inductive + capacitive), ADDED],
           [volts / resistance, '抵抗だけで割り，リアクタンスを入れていない。'],
           [volts / reactance, 'リアクタンスだけで割り，抵抗を入れていない。'],
+          ...misfits(
+            amps,
+            other => say`この電流が流れるのは，電圧が ${other * impedance} V のときである。`,
+            [0.5, 2],
+          ),
           [
             volts / Math.hypot(resistance, inductive + capacitive),
             'コイルとコンデンサのリアクタンスを，引かずに足している。',

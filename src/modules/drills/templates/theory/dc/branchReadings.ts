@@ -4,7 +4,7 @@ import type { Random } from '../../../../random';
 import type { Draft } from '../../../draft';
 import type { Outcome } from '../../../numeric';
 import { defineTemplate } from '../../../template';
-import { numberChoices } from '../choices';
+import { misfits, numberChoices } from '../choices';
 import { positive, until } from '../givens';
 import { ladder } from '../schematic/ladder';
 import { energised, ohmsOf, part, resistorsOf, series } from '../schematic/net';
@@ -165,6 +165,12 @@ function askPower(givens: Circuit): Draft {
         ...wrongAmps.map(([wrong, why]): Outcome => [wrong ** 2 * target, why]),
         [volts * solved.totalAmps - watts, 'ほかの抵抗が消費する電力の合計である。'],
         [volts * amps, 'この抵抗の電流に，電源の電圧を掛けた値である。'],
+        [2 * amps * target, '電流を 2 乗せず，2 倍している。'],
+        ...misfits(
+          watts,
+          (_, times) => say`この抵抗の電流が ${amps * Math.sqrt(times)} A のときの電力である。`,
+          [0.25, 4],
+        ),
       ],
     ),
     point: 'その抵抗を流れる電流を求めて，P = I²R に入れる。',

@@ -126,6 +126,8 @@ function askPower(givens: Circuit): Draft {
         [volts * totalAmps, '回路全体の消費電力である。'],
         [volts ** 2 / main, say`電源の電圧がすべて ${main} Ω に加わるとした値である。`],
         [mainVolts, '電流を 2 乗していない。'],
+        [2 * mainVolts, '電流を 2 乗せず，2 倍している。'],
+        [volts * totalAmps - mainWatts, '並列部分の 2 個の抵抗が消費する電力である。'],
       ],
     ),
   };

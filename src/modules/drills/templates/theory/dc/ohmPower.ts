@@ -2,11 +2,12 @@ import * as v from 'valibot';
 import { resistiveLoad } from '../../../../electrical/theory';
 import type { DcQuantity } from '../../../../electrical/theory';
 import type { Random } from '../../../../random';
+import type { Outcome } from '../../../numeric';
 import { defineTemplate } from '../../../template';
-import { formulaChoices, numberChoices, startingAt } from '../choices';
+import { formulaChoices, misfits, numberChoices, startingAt } from '../choices';
 import type { Formula } from '../choices';
 import { firstSlip, namesOf, positive, until } from '../givens';
-import { isNeat, QUANTITIES, say } from '../wording';
+import { about, isNeat, QUANTITIES, say } from '../wording';
 import { corruptions, formulaFor, othersThan, valueOf, written } from './ohmFormulas';
 
 const skill = 'ohm-power-formulas';
@@ -55,14 +56,20 @@ const fromTwoValues = defineTemplate({
       ([one]) => say`${QUANTITIES[one].name}が ${load(one)} ${QUANTITIES[one].unit}`,
     );
     const result = say`${written(formula, inNumbers)} = ${load(asked)} ${unit}`;
+    const slips = corruptions(formula).map((wrong): Outcome => [
+      valueOf(wrong.formula, load),
+      `${written(wrong.formula)} の値で，${wrong.fault}。`,
+    ]);
+    const [kept = without, upset = without] = formula.map(([one]) => one);
+    const refute = (value: number) => {
+      const found = resistiveLoad({ [asked]: value, [kept]: load(kept) })(upset);
+      return `${givens[0]} でこの値なら，${QUANTITIES[upset].name}は${about(found)} ${QUANTITIES[upset].unit} になるはずである。`;
+    };
     return {
       stem: `直流電源につないだ電熱線の${givens.join('，')} である。この電熱線の${name}［${unit}］は。`,
       ...numberChoices(
         [load(asked), `${equation(asked, without)} に数値を入れた値である。`],
-        corruptions(formula).map(wrong => [
-          valueOf(wrong.formula, load),
-          `${written(wrong.formula)} の値で，${wrong.fault}。`,
-        ]),
+        [...slips, ...misfits(load(asked), refute)],
       ),
       point: `わかっている 2 つの量と${name}を結ぶ式を選ぶ。`,
       working: [`${LAW_WITHOUT[without]} を使う。`, `${equation(asked, without)} = ${result}`],
@@ -132,7 +139,7 @@ const offRating = defineTemplate({
         [
           [ratedWatts * ratio, '電力が電圧に比例するとした値である。電流も一緒に減る。'],
           [ratedWatts, '定格消費電力は，定格電圧を加えたときだけの値である。'],
-          [ratedWatts - watts, '定格のときから減った分の電力である。'],
+          ratio < 0.9 && [ratedWatts - watts, '定格のときから減った分の電力である。'],
           [watts * ratio, '電圧の比を 3 回掛けている。'],
           [ratedWatts / ratio, '電力が電圧に反比例するとした値である。'],
         ],

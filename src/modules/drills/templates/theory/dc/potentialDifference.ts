@@ -10,6 +10,9 @@ import type { Bridge } from './bridge';
 
 const pair = v.tuple([positive, positive]);
 
+/** A smaller share of the supply would stand out among the voltages that slips give. */
+const LEAST_SHARE = 1 / 8;
+
 function rollResistors(random: Random): [number, number] {
   const scale = random.pick([5, 10]);
   return [scale * random.int(1, 8), scale * random.int(1, 8)];
@@ -21,7 +24,7 @@ function worksOut({ left, right, volts }: Bridge): boolean {
   return (
     [leftAmps, rightAmps].every(amps => Number.isInteger(amps) && amps <= 10) &&
     right[0] !== right[1] &&
-    leftAmps * left[1] !== rightAmps * right[1]
+    Math.abs(leftAmps * left[1] - rightAmps * right[1]) >= total * LEAST_SHARE
   );
 }
 
@@ -46,10 +49,11 @@ function ask(bridge: Bridge): Draft {
         [b, say`b の下の ${right[1]} Ω に加わる電圧で，a の電位との差をとっていない。`],
         [top - b, say`b の上の ${right[0]} Ω に加わる電圧である。`],
         [Math.abs(top - 2 * b), 'b の上下の抵抗に加わる電圧どうしの差である。'],
-        [b / right[1], 'b 側の抵抗を流れる電流［A］の値である。'],
+        [Math.abs(top - b - a), 'a は下の電線から，b は上の電線から測って，差をとった値である。'],
         [a, '下の電線から測った a の電位で，b の電位との差をとっていない。'],
         [Math.abs(top / 2 - b), 'a の電位を，全体の電圧のちょうど半分とした値である。'],
         [a + b, 'a と b の電位を，引かずに足した値である。'],
+        [difference / 2, 'a と b の電位の差を，さらに 2 で割った値である。'],
         [0, 'a-b 間に電流が流れなくても，電位が違えば電圧は現れる。'],
       ],
     ),

@@ -90,7 +90,7 @@ export const miscombined = (live: Net): Outcome[] => [
   [ohmsOf(live, { parallel: inSeries }), '並列の部分も，直列と同じように足した値である。'],
   [
     ohmsOf(live, { parallel: ohms => Math.min(...ohms) }),
-    '並列では小さいほうの抵抗だけに電流が流れる，と考えた値である。',
+    '並列では抵抗が最小の枝 1 本だけに電流が流れる，と考えた値である。',
   ],
   [
     ohmsOf(live, { parallel: ohms => inSeries(ohms) / ohms.length }),

@@ -84,7 +84,7 @@ export const terminalVoltage = defineTemplate({
             say`端子 a の手前の ${dangling} Ω にも電流が分かれる，と考えた値である。`,
           ],
           [volts / 2, '抵抗の比を考えず，電源の電圧を半分にした値である。'],
-          [
+          dangling < total && [
             (volts * dangling) / total,
             say`回路の電流に，電流の流れない ${dangling} Ω を掛けた値である。`,
           ],

@@ -4,7 +4,7 @@ import type { Random } from '../../../../random';
 import type { Draft } from '../../../draft';
 import type { Outcome } from '../../../numeric';
 import { defineTemplate } from '../../../template';
-import { numberChoices } from '../choices';
+import { misfits, numberChoices } from '../choices';
 import { firstSlip, positive, until } from '../givens';
 import { rearrangements, solvedFor } from '../rearrange';
 import { duration, isNeat, say } from '../wording';
@@ -43,24 +43,35 @@ function heated({ ohms, amps, minutes }: Joint) {
     powerStep: say`接触部の電力：P = I²R = ${amps}²×${ohms} = ${watts} W`,
     timeStep: say`時間を秒に直す：${minutes}×60 = ${seconds} 秒`,
     powerSlips: (answer: number): Outcome[] => [
-      [answer / amps, '電流を 2 乗していない。'],
       [(answer * 60) / minutes, '流した時間を，1 時間として計算している。'],
       [answer * ohms, '電流だけでなく，抵抗まで 2 乗している。'],
       [answer / ohms, '接触抵抗を掛け忘れている。'],
       [answer * 2, '電線 2 本分の損失の式 2I²R を使っている。接触部は 1 か所である。'],
       [(answer * 2) / amps, '電流を 2 乗せず，2 倍している。'],
     ],
+    otherTimes: (answer: number) =>
+      misfits(
+        answer,
+        (_, times) => `${duration(minutes * times)}流したときの値である。`,
+        [0.5, 1.5],
+      ),
   };
 }
 
 function askHeat(givens: Joint): Draft {
-  const { load, seconds, watts, setUp, powerStep, timeStep, powerSlips } = heated(givens);
+  const { load, seconds, watts, setUp, powerStep, timeStep, powerSlips, otherTimes } =
+    heated(givens);
   const heat = load('kilojoules');
   return {
     stem: `${setUp}この部分に生じる熱量［kJ］は。${STEADY}`,
     ...numberChoices(
       [heat, say`${watts} W の発熱が ${seconds} 秒続いたときの熱量である。`],
-      [...powerSlips(heat), [watts, '1 秒当たりの発熱［W］の値で，時間を掛けていない。']],
+      [
+        ...powerSlips(heat),
+        [watts, '1 秒当たりの発熱［W］の値で，時間を掛けていない。'],
+        [1000 * load('kilowattHours'), '秒でなく時間を掛けた，電力量［W・h］の値である。'],
+        ...otherTimes(heat),
+      ],
     ),
     point: '接触抵抗も抵抗なので，電流が流れると毎秒 I²R［J］の熱を出す。',
     working: [
@@ -74,13 +85,17 @@ function askHeat(givens: Joint): Draft {
 }
 
 function askEnergy(givens: Joint): Draft {
-  const { load, watts, setUp, powerStep, powerSlips } = heated(givens);
+  const { load, watts, setUp, powerStep, powerSlips, otherTimes } = heated(givens);
   const wattHours = 1000 * load('kilowattHours');
   return {
     stem: `${setUp}この部分で熱として失われる電力量［W・h］は。${STEADY}`,
     ...numberChoices(
       [wattHours, say`${watts} W の損失が ${duration(givens.minutes)}続いたときの電力量である。`],
-      [[load('kilojoules'), '熱量を kJ で表した値である。'], ...powerSlips(wattHours)],
+      [
+        [load('kilojoules'), '熱量を kJ で表した値である。'],
+        ...powerSlips(wattHours),
+        ...otherTimes(wattHours),
+      ],
     ),
     point: '電力量［W・h］は，接触部の電力 I²R［W］に時間［h］を掛けて求める。',
     working: [powerStep, say`W = Pt = ${watts}×{${givens.minutes}}/{60} = ${wattHours} W・h`],
@@ -98,12 +113,15 @@ function askResistance(givens: Joint): Draft {
     ...numberChoices(
       [ohms, say`1 秒当たりの発熱 ${watts} W を，電流の 2 乗で割った値である。`],
       [
-        [ohms * amps, '電流を 2 乗せずに割っている。これは接続部の電圧降下［V］の値である。'],
         [heat / amps ** 2, '熱量［kJ］の値を，そのまま電力［W］としている。'],
         [(ohms * minutes) / 60, '流した時間を，1 時間として計算している。'],
         [ohms / 2, '電線 2 本分の損失の式 2I²R を使っている。接続部は 1 か所である。'],
         [(ohms * amps) / 2, '電流を 2 乗せず，2 倍して割っている。'],
-        [ohms / 10, '1 kJ を 100 J として計算している。'],
+        ...misfits(
+          ohms,
+          (_, times) => say`この抵抗なら，熱量は ${heat * times} kJ になるはずである。`,
+          [2, 3, 0.4],
+        ),
       ],
     ),
     point: '熱量を秒数で割って電力に戻し，P = I²R から抵抗を求める。',

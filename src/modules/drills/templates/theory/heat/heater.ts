@@ -2,7 +2,7 @@ import * as v from 'valibot';
 import { KJ_PER_KWH, resistiveLoad, WATER_SPECIFIC_HEAT } from '../../../../electrical/theory';
 import type { Outcome } from '../../../numeric';
 import { defineTemplate } from '../../../template';
-import { numberChoices } from '../choices';
+import { misfits, numberChoices } from '../choices';
 import { formulaFor, written } from '../dc/ohmFormulas';
 import { positive, until } from '../givens';
 import { duration, isNeat, QUANTITIES, say } from '../wording';
@@ -106,11 +106,15 @@ const energy = defineTemplate({
             (watts * WATER_SPECIFIC_HEAT * minutes) / 60,
             say`水の比熱の数値と混同し，1 kW・h を ${1000 * WATER_SPECIFIC_HEAT} kJ としている。`,
           ],
-          [kilowatts * minutes, '時間を分のまま掛けている。'],
           !isHeat && [
             (answer * KJ_PER_KWH) / 1000,
             '熱量を MJ（1 000 kJ）の単位で表した値である。',
           ],
+          ...misfits(
+            answer,
+            (_, times) => say`電力が ${watts * times} W のときの値である。`,
+            isHeat ? [0.5, 2] : [2, 3],
+          ),
         ],
       ),
       point: isHeat
@@ -171,7 +175,11 @@ const fromEnergy = defineTemplate({
             (answer * minutes) / wrong,
             why,
           ]),
-          [watts / 1000, '途中で求めた電力［kW］の値である。'],
+          ...misfits(
+            answer,
+            (_, times) => say`この値なら，電力量は ${energyUsed * times} kW・h になるはずである。`,
+            [2, 0.5, 1.5],
+          ),
         ],
       ),
       point: `電力量を時間で割って電力に戻し，P = VI から${wanted.name}を求める。`,

@@ -3,7 +3,7 @@ import { KJ_PER_KWH, resistiveLoad, WATER_SPECIFIC_HEAT } from '../../../../elec
 import type { Random } from '../../../../random';
 import type { Draft } from '../../../draft';
 import { defineTemplate } from '../../../template';
-import { numberChoices } from '../choices';
+import { misfits, numberChoices } from '../choices';
 import type { Slip } from '../choices';
 import { positive, until } from '../givens';
 import { isNeat, say } from '../wording';
@@ -64,6 +64,7 @@ function warmed({ kg, from, to, percent, kilowatts }: Tank) {
       [answer / WATER_SPECIFIC_HEAT, '水の比熱を掛け忘れている。'],
       [(answer * from) / rise, say`温度の上昇分でなく，加熱前の ${from} ℃ を掛けている。`],
       [(answer * (to + from)) / rise, '前後の温度を，引かずに足している。'],
+      ...misfits(answer, (_, times) => say`水が ${kg * times} kg のときの値である。`, [2]),
     ],
   };
 }
@@ -124,13 +125,18 @@ function askTemperature(givens: Tank): Draft {
     [from + rise / kilowatts, '消費電力を掛け忘れ，1 kW として計算している。'],
     [to + from, 'もとの水温を 2 回足している。'],
     [from + rise * WATER_SPECIFIC_HEAT, '水の比熱で割っていない。'],
-    rise > from && [rise - from, 'もとの水温を，足さずに引いている。'],
+    [rise - from, 'もとの水温を，足さずに引いている。'],
+    ...misfits(
+      rise,
+      (_, times) => say`${minutes * times} 分間温めたときの水温である。`,
+      [1.5, 0.5, 2],
+    ).map(([other, why]): Slip => [from + other, why]),
   ];
   return {
     stem: say`消費電力 ${kilowatts} kW の電気温水器で，${from} ℃ の水 ${kg} kg を ${minutes} 分間温めた。加熱後の水温［℃］は。${conditions}`,
     ...numberChoices(
       [to, say`${from} ℃ から ${rise} K 上がった温度である。`],
-      slips.filter(slip => slip && slip[0] <= 100),
+      slips.filter(slip => slip && slip[0] > from && slip[0] < 100),
     ),
     point: '水が受け取る熱量を「質量×比熱」で割ると，温度の上昇になる。',
     working: [

@@ -18,7 +18,7 @@ const ROW = 42;
 const RUNG_PART = 42;
 /** In the widths of one element. */
 const LEAD = 0.2;
-const SPAN = { drop: 20, reach: 39 };
+const SPAN = { drop: 20, reach: 35 };
 
 const sum = (values: number[]) => values.reduce((total, value) => total + value, 0);
 

@@ -4,9 +4,9 @@ import type { Random } from '../../../../random';
 import { roundTo } from '../../../../text';
 import type { Draft } from '../../../draft';
 import { defineTemplate } from '../../../template';
-import { numberChoices } from '../choices';
+import { misfits, numberChoices } from '../choices';
 import { positive } from '../givens';
-import { say } from '../wording';
+import { about, say } from '../wording';
 import { wiresFigure } from './figure';
 import { measure, MEASURES, sizeDigits, sizeText, solveWire, WIRE_LAW, wireText } from './sizes';
 import type { Measure, SizedWire } from './sizes';
@@ -25,7 +25,7 @@ const THIN_AND_THICK = {
     [2, 8],
     [3.5, 14],
     [5.5, 22],
-    [1.25, 5],
+    [0.5, 2],
     [2, 14],
   ],
 } as const;
@@ -95,6 +95,11 @@ const ratio = defineTemplate({
           [areas * lengths ** 2, '長さの比まで 2 乗している。'],
           [1 / times, 'B の抵抗が A の何倍かを求めている。'],
           [areas + lengths, '太さによる倍率と長さによる倍率を，掛けずに足している。'],
+          ...misfits(
+            times,
+            (_, more) => say`A の長さが ${lengthA * more} m のときの値である。`,
+            [2, 1.5],
+          ),
         ],
       ),
       point: '太さによる倍率と長さによる倍率を別々に求めて，掛け合わせる。',
@@ -134,7 +139,7 @@ const equalLength = defineTemplate({
           [length * sizes, '太さの比を 1 回多く掛けている。'],
           [length + lengthA, '求めた長さに，A の長さまで足している。'],
           [length * areas, '断面積の比を，さらに 2 乗している。'],
-          [lengthA / areas, '太いほど抵抗が大きいと考えて，短くしている。'],
+          [length / 2, '往復 2 本分と考えて，長さを半分にしている。'],
         ],
       ),
       point: EQUAL_WHEN,
@@ -150,6 +155,8 @@ function askEqualSize(a: SizedWire, lengthB: number): Draft {
   const known = { resistivity: 1, lengthM: lengthB, ohms: solveWire(a)('ohms') };
   const size = roundTo(roundWire(known, BY_HAND.pi)(quantity), 6);
   const { sizes, areas, taught } = compare(a, { by, size, length: lengthB });
+  const equalAt = (other: number) =>
+    `この太さで A と抵抗が等しくなるのは，長さが${about(known.ohms / solveWire({ ...a, size: other })('ohmsPerM'))} m のときである。`;
   const { key, wrong } = numberChoices(
     [size, say`長さと同じく，断面積も A の ${areas} 倍になる太さである。`],
     [
@@ -158,10 +165,10 @@ function askEqualSize(a: SizedWire, lengthB: number): Draft {
         : [sizeA * Math.sqrt(areas), '直径の倍率を，断面積に掛けている。'],
       [sizeA / sizes, '長いほど細くしている。これでは抵抗がさらに増える。'],
       [sizeA + size, `求めた${name}に，A の${name}まで足している。`],
-      [sizeA / areas, '長さの倍率で，太さを割っている。'],
       [sizeA, '同じ太さでは，長い B のほうが抵抗は大きい。'],
       by === 'diameter' && [size * 2, '求めた直径を半径と取り違えて，さらに 2 倍している。'],
       [sizeA * areas ** 2, '長さの比を 2 乗している。'],
+      ...misfits(size, equalAt, [0.5, 1.5, 2]),
     ],
     value => roundTo(value, by === 'diameter' ? 1 : 2),
   );

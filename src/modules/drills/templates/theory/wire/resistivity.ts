@@ -1,7 +1,7 @@
 import * as v from 'valibot';
 import { BY_HAND, RESISTIVITY } from '../../../../electrical/theory';
 import { defineTemplate } from '../../../template';
-import { numberChoices } from '../choices';
+import { misfits, numberChoices } from '../choices';
 import { firstSlip, namesOf, positive } from '../givens';
 import { rearrangements, solvedFor } from '../rearrange';
 import type { Flaw } from '../rearrange';
@@ -129,7 +129,11 @@ const value = defineTemplate({
           [ohms / area, '断面積を 2 乗して割っている。'],
           [rho * length, '断面積で割っていない。'],
           [ohms * 2, '往復 2 本分の抵抗である。'],
-          [ohms / 10, say`抵抗率の桁を誤り，${rho / 10} として計算している。`],
+          ...misfits(
+            ohms,
+            (_, times) => say`同じ太さで，長さが ${length * times} m のときの抵抗である。`,
+            [0.5, 1.5, 3],
+          ),
         ],
       ),
       point: '抵抗率が［Ω・mm²/m］なら，断面積は mm²，長さは m のまま使える。',
