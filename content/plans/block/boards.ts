@@ -57,7 +57,7 @@ export const boards: Board[] = [
   {
     id: 'P2',
     title: '制御盤結線図 P-2',
-    at: [514, 1555],
+    at: [778, 1555],
     supply: '3p200',
     main: breaker('B 3P3E 60AF 60A'),
     branches: [

@@ -75,10 +75,10 @@ const BURIED = { laid: 'buried', spec: 'CV5.5-2C(FEP30)' } as const;
 
 const forecourt = [
   device('m1', 'pull_box', [470, 1080, 'n']),
-  device('yard1', 'outdoor_light', [470, 1185]),
-  device('yard2', 'outdoor_light', [800, 1185]),
-  device('yard3', 'outdoor_light', [1130, 1185]),
-  device('yard4', 'outdoor_light', [180, 1185]),
+  earthed(device('yard1', 'outdoor_light', [470, 1185])),
+  earthed(device('yard2', 'outdoor_light', [800, 1185])),
+  earthed(device('yard3', 'outdoor_light', [1130, 1185])),
+  earthed(device('yard4', 'outdoor_light', [180, 1185])),
   home('m', [470, 1045], 'm1'),
   run('m1', 'yard1', { ...BURIED, omit: 'wire' }),
   run('yard1', 'yard2', BURIED),

@@ -4,17 +4,20 @@ import type { Parts } from '..';
 const livingRoom = [
   device('a1', 'vvf_box', [250, 925]),
   device('a2', 'vvf_box', [250, 1020]),
-  device('dining1', 'pendant', [160, 952], 'ア'),
-  device('dining2', 'pendant', [160, 988], 'ア'),
+  device('dining', 'pendant', [160, 965], 'ア'),
   device('living', 'chandelier', [250, 1095], 'イ'),
   device('sofa1', 'downlight', [345, 1070], 'ウ'),
   device('sofa2', 'downlight', [345, 1125], 'ウ'),
-  gang('diningSw', [275, 830, 'n'], ['switch', 'ア'], ['switch_three_way', 'イ']),
+  gang(
+    'diningSw',
+    [285, 830, 'n'],
+    ['switch', { group: 'ア', labelSide: 'ws' }],
+    ['switch_three_way', { group: 'イ', labelSide: 'es' }],
+  ),
   gang('livingSw', [420, 990, 'e'], ['switch_three_way', 'イ'], ['switch', 'ウ']),
   outlet('counter', [205, 830, 'n'], '2'),
   home('a', [355, 925], 'a1', { spec: 'VVF2.0' }),
-  run('a1', 'dining1', 'x'),
-  run('dining1', 'dining2'),
+  run('a1', 'dining', 'x'),
   run('a1', 'counter', '205,880'),
   run('a1', 'diningSw', 'y'),
   chain('a1', 'a2', 'living'),
@@ -93,21 +96,22 @@ const passages = [
 
 const stairs = [
   device('stairsUp', 'riser_up', [445, 885]),
-  device('stairsDown', 'riser_down', [442, 86]),
+  device('stairsDown', 'riser_down', [445, 275]),
   device('d6', 'vvf_box', [478, 86]),
   device('stairs', 'wall_light', [500, 165, 'e'], 'ス'),
   device('stairHeadSw', 'switch_three_way', [478, 50, 'n'], 'ス'),
   run('d1', 'stairsUp', 'x'),
   run('stairsUp', 'stairsDown', { laid: 'unseen' }),
-  chain('stairsDown', 'd6', 'stairHeadSw'),
+  run('stairsDown', 'd6', 'y'),
+  run('d6', 'stairHeadSw'),
   run('d6', 'stairs', '486.5,110'),
 ];
 
 const doorbell = [
-  device('bellTransformer', 'transformer', [872, 922]),
+  device('bellTransformer', 'transformer', [872, 936]),
   device('chime', 'chime', [912, 960, 's']),
   device('bellPush', 'push_button', [912, 1110, 'n']),
-  run('d3', 'bellTransformer'),
+  run('d3', 'bellTransformer', '845,936'),
   run('bellTransformer', 'chime', { spec: 'IV(PF16)', omit: 'all', via: 'x' }),
   run('chime', 'bellPush', { spec: 'IV(PF16)' }),
 ];

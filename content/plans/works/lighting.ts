@@ -7,16 +7,21 @@ const tubeRow = (id: string, box: string, kana: string, y: number, xs: number[])
 ];
 
 const office = [
-  device('a1', 'vvf_box', [215, 675]),
-  device('a2', 'vvf_box', [335, 675]),
-  gang('officeSw', [294, 550, 'n'], ['switch', 'ア'], ['switch_three_way', 'イ']),
+  device('a1', 'vvf_box', [200, 675]),
+  device('a2', 'vvf_box', [310, 675]),
+  gang(
+    'officeSw',
+    [282, 550, 'n'],
+    ['switch', { group: 'ア', labelSide: 'ws' }],
+    ['switch_three_way', { group: 'イ', labelSide: 'es' }],
+  ),
   device('officeBackSw', 'switch_three_way', [470, 675, 'e'], 'イ'),
-  tubeRow('windowNorth', 'a1', 'ア', 618, [215, 140]),
-  tubeRow('windowSouth', 'a1', 'ア', 732, [215, 140]),
-  tubeRow('deskNorth', 'a2', 'イ', 618, [335, 410]),
-  tubeRow('deskSouth', 'a2', 'イ', 732, [335, 410]),
-  home('a', [118, 675], 'a1', { spec: 'VVF2.0' }),
-  run('a1', 'officeSw', '266,624 y'),
+  tubeRow('windowNorth', 'a1', 'ア', 618, [200]),
+  tubeRow('windowSouth', 'a1', 'ア', 732, [200]),
+  tubeRow('deskNorth', 'a2', 'イ', 618, [310, 400]),
+  tubeRow('deskSouth', 'a2', 'イ', 732, [310, 400]),
+  home('a', [110, 675], 'a1', { spec: 'VVF2.0' }),
+  run('a1', 'officeSw', '246,635 y'),
   chain('a1', 'a2', 'officeBackSw'),
 ];
 
@@ -26,7 +31,12 @@ const corridor = [
   device('corridor1', 'downlight', [190, 500], 'ウ'),
   device('corridor2', 'downlight', [415, 500], 'ウ'),
   device('porch', 'wall_light', [90, 470, 'e'], 'エ'),
-  gang('entranceSw', [115, 550, 's'], ['switch', 'エ'], ['switch_three_way', 'ウ']),
+  gang(
+    'entranceSw',
+    [128, 550, 's'],
+    ['switch', { group: 'エ', labelSide: 'wn' }],
+    ['switch_three_way', { group: 'ウ', labelSide: 'en' }],
+  ),
   device('corridorSw', 'switch_three_way', [445, 550, 's'], 'ウ'),
   home('b', [295, 473], 'b1'),
   chain('b1', 'b2', 'corridor2'),
@@ -59,7 +69,12 @@ const restRooms = [
 const store = [
   device('d1', 'vvf_box', [460, 165]),
   device('d2', 'vvf_box', [200, 165]),
-  gang('storeSw', [428, 270, 's'], ['switch', 'キ'], ['switch_three_way', 'ク']),
+  gang(
+    'storeSw',
+    [418, 270, 's'],
+    ['switch', { group: 'キ', labelSide: 'wn' }],
+    ['switch_three_way', { group: 'ク', labelSide: 'en' }],
+  ),
   device('storeBackSw', 'switch_three_way', [90, 165, 'w'], 'ク'),
   outlet('storeOutlet', [90, 115, 'w'], '2'),
   tubeRow('storeNorth', 'd2', 'キ', 110, [200, 290, 380]),

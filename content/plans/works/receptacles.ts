@@ -18,11 +18,11 @@ const restRooms = [
 ];
 
 const workshop = [
-  outlet('reel1', [640, 725], 'LK'),
-  outlet('reel2', [720, 725], 'LK'),
+  outlet('reel1', [640, 733], 'LK'),
+  outlet('reel2', [720, 733], 'LK'),
   outlet('bench1', [470, 410, 'w'], '2 E'),
   outlet('bench2', [470, 335, 'w'], '2 E'),
-  home('i', [785, 725], 'reel2'),
+  home('i', [785, 733], 'reel2'),
   home('i', [535, 440], 'bench1'),
   run('reel2', 'reel1'),
   run('bench1', 'bench2'),
