@@ -49,6 +49,8 @@ module.exports = {
   ignorePatterns: ['dist', 'android', 'ios', 'assets', 'test-results', '!.eslintrc.js'],
   settings: { 'import/resolver': { node: { extensions: ['.js', '.ts', '.tsx'] } } },
   overrides: [
+    { files: ['e2e/**', 'bench/**'], env: { browser: true, node: true, es2021: true } },
+    { files: ['test/**'], env: { jest: true, node: true } },
     {
       files: ['*.ts', '*.tsx'],
       rules: {

@@ -1,7 +1,1 @@
-const { getDefaultConfig } = require('expo/metro-config');
-
-const config = getDefaultConfig(__dirname);
-// In a browser, expo-sqlite is a WebAssembly file.
-config.resolver.assetExts.push('wasm');
-
-module.exports = config;
+module.exports = require('./scripts/metroConfig')(__dirname);

@@ -1,8 +1,1 @@
-const path = require('node:path');
-const { getDefaultConfig } = require('expo/metro-config');
-
-const config = getDefaultConfig(__dirname);
-config.resolver.assetExts.push('wasm');
-config.watchFolders = [path.dirname(__dirname)];
-
-module.exports = config;
+module.exports = require('../scripts/metroConfig')(__dirname);

@@ -1,63 +1,93 @@
-import { renderAsync } from '@resvg/resvg-js';
+import { renderAsync, Resvg } from '@resvg/resvg-js';
 import { existsSync } from 'node:fs';
 import { mkdir, readFile, writeFile } from 'node:fs/promises';
 import sharp from 'sharp';
-import { LETTERING, PAPER, PICTURE_GROUND, viewOf } from '../../src/modules/drawing';
+import type { Region } from '../../src/modules/bank';
+import { cropped, INK, LETTERING, PAPER, PICTURE_GROUND, viewOf } from '../../src/modules/drawing';
 import type { Svg } from '../../src/modules/drawing';
 import { fromRoot } from '../paths';
 import { digest } from './digest';
 import { JAPANESE_FONTS } from './fonts';
+
+/** A drawing to be made into a PNG. */
+export interface Print {
+  svg: Svg;
+  /** Only this part of it, with `overlay` drawn on top. */
+  view?: Region;
+  overlay?: Svg;
+  /** In pixels, in place of the usual scale. */
+  width?: number;
+}
 
 const CACHE = fromRoot('node_modules/.cache/tsuden');
 
 /** Android halves an image whose longer side is past this. */
 export const LONGEST_SIDE = 2048;
 
-const LINE_ART = { scale: 3, colours: 16 };
-const ILLUSTRATION = { scale: 2, colours: 256 };
+/** Pixels to a unit, and the palette. Together they keep a phone's bundle within 15 MB. */
+const BLACK_INK = { scale: 3, colours: 4 };
+const COLOURED_INK = { scale: 2.5, colours: 16 };
+const ILLUSTRATION = { scale: 2, quality: 80 };
+
+const A_COLOUR = new RegExp(`"(?!${INK}|${PAPER})#`);
+
+function settingsOf({ svg, view = viewOf(svg), width }: Print) {
+  const ink = A_COLOUR.test(svg) ? COLOURED_INK : BLACK_INK;
+  const { scale, ...palette } = svg.includes(PICTURE_GROUND) ? ILLUSTRATION : ink;
+  const widest = LONGEST_SIDE * Math.min(1, view.width / view.height);
+  return { palette, pixels: Math.floor(Math.min(width ?? view.width * scale, widest)) };
+}
 
 /** resvg finds a face by its weight, where the app finds it by name. */
-const forResvg = (svg: Svg) =>
-  svg.replaceAll(`font-family="${LETTERING.bold}"`, 'font-weight="700"');
+function forResvg(svg: Svg) {
+  const fontFiles = svg.includes('<text') ? Object.values(JAPANESE_FONTS) : [];
+  return {
+    source: svg.replaceAll(`font-family="${LETTERING.bold}"`, 'font-weight="700"'),
+    font: { loadSystemFonts: false, fontFiles, defaultFontFamily: 'BIZ UDPGothic' },
+  };
+}
 
-async function draw(svg: Svg, width: number, colours: number): Promise<Buffer> {
-  const image = await renderAsync(forResvg(svg), {
+const outlines = new Map<Svg, Svg>();
+
+/** Lettering as paths. Setting a plan's takes over a second, so all its crops and tiles share it. */
+function outlined(svg: Svg): Svg {
+  const known = outlines.get(svg);
+  if (known) return known;
+  const { source, font } = forResvg(svg);
+  const made = new Resvg(source, { font }).toString().replace(/ width="[^"]*" height="[^"]*"/, '');
+  outlines.set(svg, made);
+  return made;
+}
+
+function partOf({ svg, view, overlay }: Print): Svg {
+  if (!view) return svg;
+  const marks = overlay ? outlined(overlay).replace(/<\/?svg[^>]*>/g, '') : '';
+  return cropped(outlined(svg), view).replace('</svg>', `${marks}</svg>`);
+}
+
+async function draw(print: Print): Promise<Buffer> {
+  const { palette, pixels } = settingsOf(print);
+  const { source, font } = forResvg(partOf(print));
+  const image = await renderAsync(source, {
     background: PAPER,
-    fitTo: { mode: 'width', value: width },
-    font: {
-      loadSystemFonts: false,
-      fontFiles: svg.includes('<text') ? Object.values(JAPANESE_FONTS) : [],
-      defaultFontFamily: 'BIZ UDPGothic',
-    },
+    fitTo: { mode: 'width', value: pixels },
+    font,
   });
   return sharp(image.pixels, { raw: { width: image.width, height: image.height, channels: 4 } })
     .removeAlpha()
-    .png({ palette: true, colours, dither: 0, effort: 4, compressionLevel: 9 })
+    .png({ palette: true, ...palette, dither: 0, effort: 4, compressionLevel: 9 })
     .toBuffer();
 }
 
-/** A drawing to be made into a PNG, `width` pixels wide if that is given. */
-export interface Print {
-  svg: Svg;
-  width?: number;
-}
-
-function settingsOf({ svg, width }: Print) {
-  const view = viewOf(svg);
-  const { scale, colours } = svg.includes(PICTURE_GROUND) ? ILLUSTRATION : LINE_ART;
-  const widest = LONGEST_SIDE * Math.min(1, view.width / view.height);
-  return [svg, Math.floor(Math.min(width ?? view.width * scale, widest)), colours] as const;
-}
-
-export const recipeOf = (print: Print) => settingsOf(print).join(' ');
+export const recipeOf = (print: Print) =>
+  JSON.stringify([print.svg, print.view, print.overlay, settingsOf(print)]);
 
 /** An opaque PNG. It is drawn once, then read from a cache. */
-export async function toPng(svg: Svg, width?: number): Promise<Buffer> {
-  const print = { svg, width };
+export async function toPng(print: Print): Promise<Buffer> {
   const cached = `${CACHE}/${digest(recipeOf(print))}.png`;
   if (existsSync(cached)) return readFile(cached);
 
-  const png = await draw(...settingsOf(print));
+  const png = await draw(print);
   await mkdir(CACHE, { recursive: true });
   await writeFile(cached, png);
   return png;

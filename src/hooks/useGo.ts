@@ -60,7 +60,10 @@ export function useGo() {
       toQuestion: (questionId: string) => navigation.push('QuestionDetail', { questionId }),
       toResult: (sessionId: string) => navigation.push('Result', { sessionId }),
       toFigure: (figure: Figure) => navigation.push('Figure', figure),
-      toPlan: (view: PlanView) => navigation.push('Plan', view),
+      toPlan: (view: PlanView, part?: 'notes' | 'board') =>
+        part === 'notes'
+          ? navigation.push('PlanNotes', { sheet: view.sheet })
+          : navigation.push('Plan', { ...view, atBoard: part === 'board' }),
       toNote: (skill: string) => navigation.push('Note', { skill }),
       toItem: (id: string) => navigation.push('BookEntry', { id }),
       toRun,

@@ -22,7 +22,7 @@ export type StackRoutes = {
   /** From a run's result, it also shows the answer given in that run. */
   QuestionDetail: { questionId: string; sessionId?: string };
   Figure: Figure;
-  Plan: PlanView;
+  Plan: PlanView & { atBoard?: boolean };
   PlanNotes: { sheet: string };
   Settings: undefined;
   Licences: { name?: string };

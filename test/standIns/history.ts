@@ -1,4 +1,4 @@
-import { EXAM_NUMBERS } from '../../src/modules/bank';
+import { EXAM_NUMBERS, PAPER_LENGTH } from '../../src/modules/bank';
 import type { Bank, Question } from '../../src/modules/bank';
 import { answerQuestion, startRun } from '../../src/modules/exam';
 import type { RunKind } from '../../src/modules/exam';
@@ -41,9 +41,10 @@ export async function writeHistory(
     return change;
   }
 
-  function sit(kind: RunKind, questions: Question[]) {
+  function sit(kind: RunKind, offered: Question[]) {
+    const questions = offered.slice(0, left);
     const sessionId = perform(startRun({ ...kind, questions })).sessions?.at(-1)?.id ?? '';
-    for (const question of questions.slice(0, left)) {
+    for (const question of questions) {
       const wrong = question.choices.filter(({ label }) => label !== question.correct);
       const chosen = random.chance(wanted.accuracy) ? question.correct : random.pick(wrong).label;
       perform(answerQuestion(sessionId, { question, chosen }, bank.exists));
@@ -55,7 +56,8 @@ export async function writeHistory(
   while (left > 0) {
     const examNo = random.pick(EXAM_NUMBERS);
     const drill = { mode: 'drill', subject: random.pick(course.skills).id } as const;
-    if (random.chance(1 / 6)) sit({ mode: 'exam', examNo }, bank.paper(examNo));
+    if (left >= PAPER_LENGTH && random.chance(1 / 6))
+      sit({ mode: 'exam', examNo }, bank.paper(examNo));
     else
       sit(
         drill,

@@ -1,16 +1,15 @@
+import { isDeepStrictEqual } from 'node:util';
 import { isDrawing } from '../../../src/modules/bank';
 import type { BankQuestion, ImageRef, PlanSheet } from '../../../src/modules/bank';
-import { cropped } from '../../../src/modules/drawing';
 import type { Content } from '../load';
 import type { DrawnPlan } from '../load/plans';
-import { cropPrint } from '../planCrop';
+import { planCrop } from '../planCrop';
 import type { Print } from '../png';
 
 const TILE_UNITS = 340;
 const TILE_SCALE = 3;
 /** Tiles overlap, so that no hairline shows between them at any zoom. */
 const TILE_OVERLAP = 1;
-const OVERVIEW_PIXELS = 1200;
 
 const steps = (length: number) =>
   Array.from({ length: Math.ceil(length / TILE_UNITS) }, (_, at) => ({
@@ -26,8 +25,7 @@ export function createImageSet({ gallery, drawnPlans }: Content) {
   );
 
   function add(name: string, print: Print): string {
-    const [same] =
-      [...prints].find(([, { svg, width }]) => svg === print.svg && width === print.width) ?? [];
+    const [same] = [...prints].find(([, other]) => isDeepStrictEqual(other, print)) ?? [];
     const key = same ?? name.toLowerCase().replace(/[^a-z0-9]/g, '_');
     prints.set(key, print);
     return key;
@@ -42,7 +40,7 @@ export function createImageSet({ gallery, drawnPlans }: Content) {
       ...{ id, examNo, number },
       ...question,
       stemImage: plan
-        ? add(`${id}_plan`, cropPrint(plan, drawnPlans))
+        ? add(`${id}_plan`, planCrop(plan, drawnPlans))
         : keyed(`${id}_stem`, question.stemImage),
       choices: choices.map((choice, at) => ({
         ...choice,
@@ -57,11 +55,14 @@ export function createImageSet({ gallery, drawnPlans }: Content) {
     const tiles = steps(height).flatMap(row =>
       steps(width).map(column => {
         const region = { x: column.from, y: row.from, width: column.size, height: row.size };
-        const print = { svg: cropped(svg, region), width: region.width * TILE_SCALE };
+        const print = { svg, view: region, width: region.width * TILE_SCALE };
         return { ...region, image: add(`plan_${id}_${row.at}_${column.at}`, print) };
       }),
     );
-    const overview = add(`plan_${id}`, { svg, width: OVERVIEW_PIXELS });
+    const overview = add(
+      `plan_${id}`,
+      planCrop({ sheet: id, focus: { x: 0, y: 0, width, height } }, drawnPlans),
+    );
     return { id, title, description, width, height, notes, board, overview, tiles };
   }
 

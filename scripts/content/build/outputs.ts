@@ -64,7 +64,7 @@ export function outputsOf(content: Content): Output[] {
     ...[...prints].map(([key, print]) => ({
       file: `assets/figures/${key}.png`,
       recipe: recipeOf(print),
-      make: () => toPng(print.svg, print.width),
+      make: () => toPng(print),
     })),
     ...fontCuts(data.map(({ recipe }) => recipe).join('')).map(({ face, file, characters }) => ({
       file: `assets/fonts/${face}.ttf`,

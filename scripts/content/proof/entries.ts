@@ -48,7 +48,9 @@ export function entriesOf(content: Content, { only, samples, seed }: Selection):
     })),
     ...taught,
     ...course.items.map((item): Entry => {
-      const skill = course.lessons.find(lesson => lesson.items.includes(item.id))?.skill ?? '';
+      const skill =
+        course.lessons.find(({ items, note }) => [...items, ...note.items].includes(item.id))
+          ?.skill ?? '';
       return { id: `book/${item.id}`, kind: 'note', skill, item };
     }),
   ].filter(({ id }) => wanted(id));

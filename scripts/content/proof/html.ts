@@ -2,7 +2,7 @@ import { splitExplanation } from '../../../src/modules/bank';
 import type { ImageRef, PlanView, Question } from '../../../src/modules/bank';
 import type { Item, Note, Table } from '../../../src/modules/course';
 import { escapeXml } from '../../../src/modules/drawing';
-import { parseMarkup, stressPolarity } from '../../../src/modules/text';
+import { parseMarkup, stressPolarity, typeset } from '../../../src/modules/text';
 import type { Piece } from '../../../src/modules/text';
 import type { Entry } from './entries';
 
@@ -29,7 +29,7 @@ function pieceHtml(piece: Piece): string {
 }
 
 const tag = (name: string, text?: string) =>
-  text ? `<${name}>${parseMarkup(text).map(pieceHtml).join('')}</${name}>` : '';
+  text ? `<${name}>${parseMarkup(typeset(text)).map(pieceHtml).join('')}</${name}>` : '';
 
 const box = (kind: string, parts: string[]) =>
   parts.length ? `<div class="${kind}">${parts.join('')}</div>` : '';

@@ -25,8 +25,8 @@ export async function proofPage(entries: Entry[], content: Content, blind: boole
   const images = new Map<string, { name: string; png: Promise<Buffer> }>();
   const draw = (source: ImageRef | PlanView) =>
     typeof source === 'string'
-      ? toPng(content.gallery.drawings.get(source) ?? source)
-      : planCrop(source, content.drawnPlans);
+      ? toPng({ svg: content.gallery.drawings.get(source) ?? source })
+      : toPng(planCrop(source, content.drawnPlans));
 
   function image(source?: ImageRef | PlanView): string {
     if (!source) return '';

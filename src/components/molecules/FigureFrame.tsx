@@ -1,31 +1,37 @@
+import { memo } from 'react';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useWording } from '../../config';
 import type { Figure } from '../../modules/course';
 import { radius, space, themedStyles } from '../../theme';
 import { Artwork, Glyph, Tappable, Words } from '../atoms';
+import type { GlyphName } from '../atoms';
+
+export const FigureHint = memo(({ icon, text }: { icon: GlyphName; text: string }) => (
+  <View style={useStyles().hint}>
+    <Glyph name={icon} size={14} ink="accent" />
+    <Words kind="cell" ink="accent">
+      {text}
+    </Words>
+  </View>
+));
 
 interface FrameProps {
   /** What is shown, and what a tap does. */
-  alt: string;
-  action: string;
+  name: string;
+  hint?: string;
   onPress(): void;
   children: ReactNode;
   testID?: string;
 }
 
-/** A figure on white, in both themes. The hint sits below it, where it can hide nothing. */
-export function FigureFrame({ alt, action, children, ...rest }: FrameProps) {
+/** A figure on white, in both themes. Its hint sits below it, where it can hide nothing. */
+export function FigureFrame({ name, hint, children, ...rest }: FrameProps) {
   const styles = useStyles();
   return (
-    <Tappable {...rest} aria-label={`${alt} ${action}`} style={styles.frame}>
+    <Tappable {...rest} aria-label={name} style={styles.frame}>
       <View style={styles.paper}>{children}</View>
-      <View style={styles.hint}>
-        <Glyph name="enlarge" size={14} ink="accent" />
-        <Words kind="cell" ink="accent">
-          {action}
-        </Words>
-      </View>
+      {hint !== undefined && <FigureHint icon="enlarge" text={hint} />}
     </Tappable>
   );
 }
@@ -37,12 +43,12 @@ interface Props {
 }
 
 export function FramedFigure({ figure, onEnlarge, testID }: Props) {
-  const { question } = useWording();
+  const { enlarge } = useWording().question;
   return (
     <FigureFrame
       testID={testID}
-      alt={figure.alt}
-      action={question.enlarge}
+      name={`${figure.alt} ${enlarge}`}
+      hint={enlarge}
       onPress={() => onEnlarge(figure)}
     >
       <Artwork image={figure.image} />
@@ -51,7 +57,13 @@ export function FramedFigure({ figure, onEnlarge, testID }: Props) {
 }
 
 const useStyles = themedStyles(({ solid, surface }) => ({
-  frame: { width: '100%', maxWidth: 420, alignSelf: 'center', gap: space.xs },
+  frame: {
+    width: '100%',
+    maxWidth: 420,
+    alignSelf: 'center',
+    gap: space.xs,
+    marginBottom: -space.xs,
+  },
   paper: {
     borderRadius: radius.inset,
     borderWidth: 1,
@@ -59,11 +71,5 @@ const useStyles = themedStyles(({ solid, surface }) => ({
     backgroundColor: solid.figure.fill,
     overflow: 'hidden',
   },
-  hint: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'flex-end',
-    gap: space.xs,
-    marginBottom: -space.xs,
-  },
+  hint: { flexDirection: 'row', alignItems: 'center', justifyContent: 'flex-end', gap: space.xs },
 }));

@@ -1,25 +1,28 @@
-import { StyleSheet, View } from 'react-native';
-import { radius, space, useTheme } from '../../theme';
+import { View } from 'react-native';
+import { layout, radius, space, themedStyles } from '../../theme';
 import { Panel, Prose } from '../atoms';
 
-/** A step a line, each marked off by a bar at its side. */
+/** An idea a line, each marked off by a bar at its side. */
+export function Points({ lines }: { lines: readonly string[] }) {
+  const styles = useStyles();
+  return lines.map((line, at) => (
+    <View key={at} style={styles.line}>
+      <View style={styles.bar} />
+      <Prose text={line} kind="explanation" fill />
+    </View>
+  ));
+}
+
 export function Working({ steps, title }: { steps: readonly string[]; title?: string }) {
-  const backgroundColor = useTheme().colours.mark.graph;
   if (!steps.length) return null;
   return (
-    <Panel title={title} style={styles.panel}>
-      {steps.map((step, at) => (
-        <View key={at} style={styles.step}>
-          <View style={[styles.bar, { backgroundColor }]} />
-          <Prose text={step} kind="explanation" fill />
-        </View>
-      ))}
+    <Panel title={title} style={layout.stack}>
+      <Points lines={steps} />
     </Panel>
   );
 }
 
-const styles = StyleSheet.create({
-  panel: { gap: space.s },
-  step: { flexDirection: 'row', gap: space.s },
-  bar: { width: 3, marginVertical: 5, borderRadius: radius.pill },
-});
+const useStyles = themedStyles(({ mark }) => ({
+  line: { flexDirection: 'row', gap: space.s },
+  bar: { width: 3, marginVertical: 5, borderRadius: radius.pill, backgroundColor: mark.graph },
+}));

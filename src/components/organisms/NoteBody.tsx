@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useWording } from '../../config';
 import type { Figure, Item, Note, Skill } from '../../modules/course';
 import { AfterPaint, Card, Panel, Prose, Words } from '../atoms';
-import { DataTable, FramedFigure, ItemGrid, Working } from '../molecules';
+import { DataTable, FramedFigure, ItemGrid, Points, Working } from '../molecules';
 
 interface Props {
   skill: Skill;
@@ -20,7 +20,7 @@ export function NoteBody({ skill, note, items, chips, onEnlarge, onOpenItem }: P
     <>
       <Card testID="note" title={skill.name[language]}>
         {chips}
-        <Prose text={note.rule} kind="explanation" />
+        <Points lines={note.rule.split(/\n+/)} />
         <AfterPaint>
           {note.figures.map(figure => (
             <FramedFigure key={figure.image} figure={figure} onEnlarge={onEnlarge} />

@@ -123,8 +123,8 @@ export const sitting = both(
     handInTitle: '答案を提出しますか？',
     handInText: (blank: number): string =>
       blank
-        ? `未解答が${blank}問あります。未解答は得点になりません。`
-        : '提出すると採点され、解答は変更できません。',
+        ? `未解答が${blank}問あります。\n未解答は得点になりません。`
+        : '提出すると採点され、\n解答は変更できません。',
     timeUp: '試験時間が終わったので、答案を提出しました。',
   },
   {

@@ -22,7 +22,7 @@ export const examStart = both(
     startTimed: '本番モードで始める',
     practice: '練習モード',
     timed: '本番モード',
-    practiceHint: '1問ごとに正解と解説を表示します。時間制限はありません。',
+    practiceHint: '1問ごとに正解と解説を表示します。\n時間制限はありません。',
     timedHint: (minutes: number) =>
       `制限時間は${minutes}分。提出するまで正解は表示されず、解答は何度でも変えられます。中断している間は時計が止まります。`,
     breakdown: '出題の内訳',
@@ -31,7 +31,7 @@ export const examStart = both(
     resume: '続きから',
     discardTitle: '最初からやり直しますか？',
     discardText: (answered: number) =>
-      `${answered}問まで解いた途中の回は破棄され、再開できなくなります。`,
+      `${answered}問まで解いた途中の回は破棄され、\n再開できなくなります。`,
     discard: '破棄して始める',
   },
   {
@@ -73,7 +73,7 @@ export const result = both(
     past: 'これまでの結果',
     seeAll: (count: number) => `すべて見る（${count}回）`,
     summary: 'おつかれさまでした',
-    corrected: (count: number, total: number) => `${total}問中${count}問を克服しました`,
+    corrected: (count: number, total: number) => `${total}問中${count}問を克服`,
     correct: (count: number, total: number) => `${total}問中${count}問正解`,
     allRight: '全問正解です。この調子で続けましょう。',
     comesBack: '間違えた問題は「復習」に入っています。',
@@ -113,14 +113,14 @@ export const lists = both(
     allExams: '全試験',
     startReview: '復習を始める',
     noMistakes: '復習する問題はまだありません。',
-    noMistakesHint: '間違えた問題がここに集まり、正解すると一覧から消えます。',
+    noMistakesHint: '間違えた問題がここに集まり、\n正解すると一覧から消えます。',
     noMatch: 'この条件に合う問題はありません。',
     noMatchHint: 'ほかの分野や模擬試験には、復習する問題が残っています。',
     clearFilter: '絞り込みを解除',
     toExams: '問題を解きに行く',
     practiseAll: 'すべて解く',
     noBookmarks: 'ブックマークはまだありません。',
-    noBookmarksHint: '問題の右上にある、しおりのアイコンをタップすると、ここに保存されます。',
+    noBookmarksHint: '問題の右上にある、しおりのアイコンを\nタップすると、ここに保存されます。',
     withCount: (label: string, count: number) => `${label}（${count}問）`,
   },
   {

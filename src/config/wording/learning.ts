@@ -111,14 +111,14 @@ export const trainer = both(
     previous: '前へ',
     close: '閉じる',
     singleLine: '単線図',
-    howTo: 'つなぐ端子を、2つ続けてタップします。',
-    picked: (terminal: string) => `${terminal}を選びました。つなぐ先をタップしてください。`,
+    howTo: '端子を 2 つ続けてタップすると，線がつながる。',
+    picked: (terminal: string) => `${terminal}を選んだ。次に，つなぐ先をタップする。`,
     hint: 'ヒント',
     undo: '1つ戻す',
     check: '確かめる',
     finished: '完成',
     lit: (loads: string[]): string =>
-      loads.length ? `動作中：${loads.join('、')}` : 'すべて切れています。',
+      loads.length ? `動作中：${loads.join('，')}` : 'すべて切れている。',
     another: '別の回路を描く',
   },
   {

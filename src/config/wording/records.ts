@@ -3,7 +3,7 @@ import { both, counted } from './both';
 export const stats = both(
   {
     empty: '問題を解くと成績が表示されます。',
-    emptyHint: '正答率や得点の推移、苦手な分野がここで分かります。',
+    emptyHint: '正答率や得点の推移、\n苦手な分野がここで分かります。',
     accuracy: '正答率',
     overall: '模擬試験の正答率',
     tally: (correct: number, answered: number) => `のべ${answered}問中${correct}問正解`,
@@ -63,8 +63,8 @@ export const settings = both(
     confirmTitle: '本当に削除しますか？',
     confirmText: (keepsBookmarks: boolean): string =>
       keepsBookmarks
-        ? 'ブックマーク以外の記録を削除します。元には戻せません。'
-        : 'すべての記録を削除します。元には戻せません。',
+        ? 'ブックマーク以外の記録を削除します。\n元には戻せません。'
+        : 'すべての記録を削除します。\n元には戻せません。',
     confirm: '削除する',
   },
   {

@@ -47,6 +47,7 @@ function skillsAfter(
   at: Date,
 ): SkillStatus[] {
   const isRevisit = REVISITS.includes(session.mode) || session.subject === TRY_AGAIN;
+  const isTrial = session.mode === 'trial';
   const changed = new Map<string, SkillStatus>();
   for (const reply of replies) {
     const { question } = reply;
@@ -60,7 +61,7 @@ function skillsAfter(
       skill,
       drillAnswered: (before?.drillAnswered ?? 0) + Number(isDrill),
       drillCorrect: (before?.drillCorrect ?? 0) + Number(isDrill && isCorrect),
-      memory: observe(before?.memory, { question, isCorrect, isRepeat, at }),
+      memory: observe(before?.memory, { question, isCorrect, isRepeat, isTrial, at }),
     });
   }
   return [...changed.values()];

@@ -18,8 +18,8 @@ const fold = (text: string) =>
     .replace(/[ァ-ヶ]/g, kana => String.fromCharCode(kana.charCodeAt(0) - KATAKANA_OFFSET))
     .replace(/[ ー・\-‐−–—_^{}*「」]/g, '');
 
-/** So few kana turn up inside unrelated words, so they are looked for in names alone. */
-const TOO_SHORT_FOR_BODY = /^[ぁ-ゖ]{1,2}$/;
+/** So few kana turn up inside unrelated words, so they count only at the start of a name. */
+const FEW_KANA = /^[ぁ-ゖ]{1,2}$/;
 
 export function createSearch<Hit>(documents: readonly Document<Hit>[], glossary: Glossary) {
   const readings = new Map(
@@ -40,7 +40,7 @@ export function createSearch<Hit>(documents: readonly Document<Hit>[], glossary:
     const alsoCalled = (folded: string) =>
       fold(tradeNames.flatMap(one => (folded.includes(one.term) ? one.names : [])).join('\n'));
     const fields = [`${heading}\n${alsoCalled(heading)}`, names, alsoCalled(text), text];
-    return { hit, fields: fields.map(field => `${field}\n${spoken(field)}`) };
+    return { hit, fields: fields.map(field => `\n${field}\n${spoken(field)}`) };
   });
 
   /** Documents that hold every word of the query, those with it in their title first. */
@@ -49,10 +49,9 @@ export function createSearch<Hit>(documents: readonly Document<Hit>[], glossary:
       .split(/[\s、，,]+/)
       .map(fold)
       .filter(Boolean)
-      .map(word => ({
-        forms: [word, spoken(word)],
-        depth: TOO_SHORT_FOR_BODY.test(word) ? -1 : undefined,
-      }));
+      .map(word =>
+        FEW_KANA.test(word) ? { forms: [`\n${word}`], depth: -1 } : { forms: [word, spoken(word)] },
+      );
     if (!words.length) return [];
 
     return index

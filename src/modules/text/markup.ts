@@ -29,6 +29,10 @@ export function parseMarkup(text: string): Piece[] {
   return readUntil();
 }
 
+/** For display: a bare √3 gets its bar, and no line breaks between a number and its unit. */
+export const typeset = (text: string) =>
+  text.replace(/√(\d+)/g, '√{$1}').replace(/(\d) (?=[\dA-Za-zΩμ%℃本個倍])/g, '$1\u00a0');
+
 const bracketed = (text: string) => (/^(\d+(\.\d+)?|.[²³]?|√\d+)$/.test(text) ? text : `(${text})`);
 
 function spell(pieces: Piece[]): string {

@@ -1,6 +1,5 @@
 import { parseISO } from 'date-fns/parseISO';
 import { useState } from 'react';
-import { View } from 'react-native';
 import { ActionButton, Card, Tappable, Words } from '../../components/atoms';
 import { MonthGrid } from '../../components/organisms';
 import { ScrollPage } from '../../components/templates';
@@ -77,9 +76,9 @@ export function ExamDate() {
         </>
       }
     >
-      <View style={styles.calendar}>
+      <Card flush style={styles.calendar}>
         <MonthGrid start={picked ? parseISO(picked) : now} earliest={now} renderDay={renderDay} />
-      </View>
+      </Card>
       <Card title={picked ? common.date(parseISO(picked)) : coach.noDate} dense>
         {picked !== undefined && <Words bold>{coach.perDay(target)}</Words>}
         <Words ink="secondary">
@@ -92,14 +91,7 @@ export function ExamDate() {
 
 const useStyles = themedStyles(({ surface, solid }) => ({
   // Seven 44-point days need nearly all of a 320-point phone.
-  calendar: {
-    marginHorizontal: -12,
-    paddingVertical: 8,
-    borderRadius: radius.card,
-    borderWidth: 1,
-    borderColor: surface.track,
-    backgroundColor: surface.card,
-  },
+  calendar: { width: '100%', minWidth: 312, alignSelf: 'center', paddingVertical: 8 },
   day: { borderRadius: radius.button },
   today: { backgroundColor: surface.accent },
   picked: { backgroundColor: solid.primary.fill },

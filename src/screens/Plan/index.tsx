@@ -25,7 +25,7 @@ export function Plan({ route: { params: view } }: ScreenProps<'Plan'>) {
           label={viewer.notes}
           look="quiet"
           pill
-          onPress={() => go.push('PlanNotes', { sheet: view.sheet })}
+          onPress={() => go.toPlan(view, 'notes')}
         />
       }
     >
@@ -34,8 +34,8 @@ export function Plan({ route: { params: view } }: ScreenProps<'Plan'>) {
           content={sheet}
           alt={sheet.description}
           closest={CLOSEST_UNITS}
-          start={view.focus}
-          startScale={chosenZoom.get(sheet.id)}
+          start={view.atBoard ? sheet.board : view.focus}
+          startScale={view.atBoard ? undefined : chosenZoom.get(sheet.id)}
           onZoom={scale => chosenZoom.set(sheet.id, scale)}
           places={[
             { label: viewer.callout, region: view.focus, testID: 'plan-callout' },

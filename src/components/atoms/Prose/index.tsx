@@ -1,6 +1,6 @@
 import { memo } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
-import { parseMarkup, plainText } from '../../../modules/text';
+import { parseMarkup, plainText, typeset } from '../../../modules/text';
 import { faces, layout } from '../../../theme';
 import { useLettering } from '../Words';
 import type { Lettering } from '../Words';
@@ -31,7 +31,7 @@ const withBold = (text: string) =>
 /** Japanese teaching text, with its bold, subscripts, powers, roots and fractions. */
 export const Prose = memo(({ text, fill, testID, ...look }: Props) => {
   const lettering = useLettering(look);
-  const marked = text.replace(/√(\d+)/g, '√{$1}').replace(/(\d) (?=[A-Za-zΩμ%℃])/g, '$1\u00a0');
+  const marked = typeset(text);
   const plain = (line: string, extra?: object) => (
     <Text allowFontScaling={false} {...JAPANESE} style={lettering} {...extra}>
       {withBold(line)}

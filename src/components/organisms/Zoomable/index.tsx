@@ -110,7 +110,6 @@ const useStyles = themedStyles(({ surface }) => ({
   tools: {
     justifyContent: 'center',
     padding: space.s,
-    backgroundColor: surface.card,
     borderTopWidth: 1,
     borderColor: surface.track,
   },

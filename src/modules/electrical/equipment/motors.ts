@@ -1,6 +1,6 @@
 import { BY_HAND } from '../theory';
 
-/** In min⁻¹. A loaded induction motor runs a few per cent slower. */
+/** In turns a minute. A loaded induction motor runs a few per cent slower. */
 export const synchronousSpeed = (hertz: number, poles: number) => (120 * hertz) / poles;
 
 /** What starting in star divides each figure of a direct start in delta by. */

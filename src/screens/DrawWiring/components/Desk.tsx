@@ -6,7 +6,6 @@ import {
   GlyphButton,
   Meter,
   Panel,
-  Prose,
   TapShield,
   Words,
 } from '../../../components/atoms';
@@ -97,11 +96,6 @@ export function Desk({ onAnother, ...task }: Task & { onAnother(): void }) {
         onTerminal={act.tapTerminal}
         onSwitch={act.tapSwitch}
       />
-      {step && (
-        <Card title={step.title} dense>
-          <Prose text={step.text} kind="explanation" />
-        </Card>
-      )}
     </ScrollPage>
   );
 }

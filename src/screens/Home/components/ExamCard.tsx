@@ -70,9 +70,9 @@ const styles = StyleSheet.create({
   body: {
     flexGrow: 1,
     flexShrink: 1,
-    paddingVertical: space.m,
+    paddingVertical: space.s,
     paddingLeft: space.l,
     paddingRight: space.m,
   },
-  resume: { paddingVertical: space.s, paddingRight: space.m },
+  resume: { paddingVertical: 7, paddingRight: space.m },
 });

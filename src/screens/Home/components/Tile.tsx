@@ -42,5 +42,5 @@ export function Tile({ icon, title, count, drills, countID, onPress }: Props) {
 
 const styles = StyleSheet.create({
   tile: { flexGrow: 1, flexShrink: 1 },
-  body: { flexGrow: 1, padding: space.m, gap: 2 },
+  body: { flexGrow: 1, paddingVertical: 10, paddingLeft: space.l, paddingRight: space.m },
 });
