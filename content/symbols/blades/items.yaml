@@ -101,7 +101,7 @@ items:
     aliases: [はうけ, きょくはいち, ひっかけ]
     use: 曲がった刃が 3 本のプラグを受け，回して固定する。
     look: 円の中に，弧の穴が三つ輪になって並ぶ。一つはかぎ形
-    clue: 弧の穴は引掛形。三つなら接地極はない。
+    clue: 弧の穴は引掛形。三相用で三つなら，接地極はない。
     lookAlikes: [sym_blades_3p_twist_e, sym_blades_3p, sym_blades_3p_e, sym_blades_locking]
 
   - id: sym_blades_3p_twist_e

@@ -18,13 +18,21 @@ const twistLock = (slots: number) =>
     place([0, 0], path(at ? CURVED : HOOKED), { turn: (360 / slots) * at }),
   );
 
+/** Two arcs that face each other, the left one lower. */
+const locking = () =>
+  place(
+    [0, 0],
+    [90, -90].map(turn => place([turn / 15, 0], path(CURVED), { turn })),
+    { turn: -15 },
+  );
+
 const threePhase = (earthed: boolean) =>
   earthed
     ? [slot(0, -21, 24, 8), slot(-21, 0, 8, 23), slot(21, 0, 8, 23), slot(0, 20, 8, 23)]
     : [slot(-19, -11, 8, 24, 20), slot(19, -11, 8, 24, -20), slot(0, 18, 8, 24)];
 
 function singlePhase({ amps, volts, lock }: Outlet): Children {
-  if (lock) return [90, -90].map(turn => place([turn / 15, 0], path(CURVED), { turn }));
+  if (lock) return locking();
   if (volts)
     return [amps ? path('M-31-4h24v20h-8v-12h-16z') : slot(-19, 0, 24, 8), slot(19, 0, 24, 8)];
   return [amps ? path('M-21-13h8v26h-8v-9h-11v-8h11z') : slot(-17, 0, 8, 27), slot(17, 0, 8, 21)];

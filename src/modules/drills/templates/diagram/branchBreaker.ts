@@ -41,6 +41,9 @@ function limitOn(plan: Plan, { letter }: Branch) {
   };
 }
 
+/** The blanked label lies between two breakers, so the stem says whose it is. */
+const breakerOf = ({ letter }: Branch) => `回路 ${letter} の遮断器`;
+
 const tooLarge = (ratingA: number) =>
   `${ratingA} A の回路につなげるコンセントは，${receptacleRange(branchRule({ ratingA }))} である。`;
 
@@ -57,7 +60,7 @@ export const breakerRating = ofBranchBreakers((plan, branch) => {
       asks: 'rating',
       blank: 'label',
       pose: () => ({
-        stem: `遮断器に選べる定格電流の上限［A］は。${proviso}`,
+        stem: `${breakerOf(branch)}に選べる定格電流の上限［A］は。${proviso}`,
         ...numericOptions([mostA, verdict], slips),
         point: '分岐回路の遮断器の大きさは，その先のコンセントの定格で制限される。',
         working: [found, verdict],
@@ -115,7 +118,7 @@ export const breakerElements = ofBranchBreakers((plan, branch) => {
     asks: 'pair',
     blank: 'label',
     pose: () => ({
-      stem: `遮断器の極数・素子数と，定格電流の上限の組合せは。${limit.proviso}`,
+      stem: `${breakerOf(branch)}で，極数・素子数と，定格電流の上限の組合せは。${limit.proviso}`,
       ...crossed(
         { right: '2極2素子', wrong: '2極1素子', slip: '2極1素子は 100 V の回路専用である。' },
         { right: limit.mostA, wrong: 30, slip: tooLarge(30) },

@@ -65,6 +65,8 @@ test.each([
   ['the elements of a 100 V breaker', 'plan-branch-breaker-elements', 'house a.breaker'],
   ['the insulation of control wiring', 'plan-insulation-limit-megohms', 'block ※1.line'],
   ['a board that the legend names', 'symbol-box-name', 'works L1'],
+  ['a blank in a row of like breakers', 'symbol-breaker-blank', 'cottage g.breaker'],
+  ['a blank beside a like box', 'symbol-box-blank', 'cottage c1'],
   ['a cable whose code is not printed', 'symbol-cable-name', 'works yard1>yard2'],
 ])('%s is not asked', (_, id, spot) => {
   expect(() => ask(id, spot)).toThrow('cannot fairly ask');
@@ -82,6 +84,10 @@ test('a symbol whose suffix the sheet blanks is not asked by name', () => {
   const named = () =>
     templateOf('symbol-appliance-name').withGivens({}, { plan: house, callout: 10, item });
   expect(named).toThrow('cannot fairly ask');
+});
+
+test('a label blanked between two breakers is tied to its circuit', () => {
+  expect(ask('plan-branch-breaker-elements', 'shop q.breaker pair').stem).toContain('回路 q の');
 });
 
 test('the working says in which room to look', () => {

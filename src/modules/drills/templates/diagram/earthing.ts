@@ -76,7 +76,7 @@ function guardInWords({ board, branch, leakageBreaker }: SupplyPoint): string {
 }
 
 function limitsAt(point: SupplyPoint) {
-  const { board, supply, volts, leakageBreaker } = point;
+  const { board, branch, supply, volts, leakageBreaker } = point;
   const earthing = earthingClassFor(volts);
   const ohms = mostEarthOhms(earthing, leakageBreaker ? TRIP_SECONDS : undefined);
   const { name } = EARTHING_CLASSES[earthing];
@@ -94,7 +94,7 @@ function limitsAt(point: SupplyPoint) {
     teaching: () => ({
       point: '接地工事の種類は使用電圧で，抵抗値の上限は電源側の漏電遮断器の有無で決まる。',
       working: [
-        `「${board.title}」を見る。${supplyName(supply)} は ${CLASS_D_MOST_V} V 以下なので，${name}である。`,
+        `「${board.title}」${branch ? `で，この箇所の回路 ${branch.letter} ` : ''}を見る。${supplyName(supply)} は ${CLASS_D_MOST_V} V 以下なので，${name}である。`,
         guardInWords(point),
         verdict,
       ],

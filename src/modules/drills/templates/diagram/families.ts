@@ -18,7 +18,7 @@ const TEACHING = {
   'symbol-luminaire': {
     point: '照明器具の種類は，外形と，中の文字・線・塗り方で見分ける。',
     remember:
-      '横線はペンダント，CL は直付，CH はシャンデリヤ，DL は埋込，( ) は引掛シーリング。砂時計の形は誘導灯，全部黒ければ非常用照明。',
+      '横線はペンダント，CL は直付，CH はシャンデリヤ，DL は埋込，( ) は引掛シーリング。円が砂時計の形なら誘導灯，黒一色なら非常用照明。',
   },
   'symbol-breaker': {
     point: '遮断器と開閉器は，四角の中の文字と，それに加えた線や円で見分ける。',
@@ -75,7 +75,7 @@ function skillOf(kind: Kind): SymbolSkill | undefined {
   return MOTOR_GEAR.includes(kind) ? 'symbol-motor-control' : SKILL_OF_FAMILY[familyOf(kind)];
 }
 
-function signOf(target: Target): Sign | undefined {
+export function signOf(target: Target): Sign | undefined {
   if (target.type === 'device') return target.device;
   if (target.type === 'breaker') return target.breaker;
   return target.type === 'apparatus' ? target : undefined;
@@ -92,8 +92,7 @@ function isFair(spot: Spot, { kind }: Sign): boolean {
   const captioned = target.type === 'device' && /[\u3000-\u9fff]/.test(target.device.note ?? '');
   const inLegend =
     familyOf(kind) === 'board' && plan.devices.some(one => one.kind === 'power_board');
-  const unsourced = kind === 'lamp_receptacle';
-  if (captioned || inLegend || unsourced) return false;
+  if (captioned || inLegend) return false;
   return kind !== 'magnetic_starter' || showsControlWiring(spot);
 }
 

@@ -44,8 +44,10 @@ const givensShape = v.object({
 });
 
 /** The arrow then points at the dashed square, beside the thing that is asked about. */
-const hiddenLabelNote = (stem: string) =>
-  `${stem.includes('ただし') ? 'なお' : '\nただし'}，その傍記は，矢印の先の破線の四角で伏せてある。`;
+function hiddenLabelNote(stem: string, { type }: Target) {
+  const owner = type === 'run' ? '配線' : '遮断器';
+  return `${stem.includes('ただし') ? 'なお' : '\nただし'}，この${owner}の傍記は，破線の四角で伏せてある。`;
+}
 
 /** Asks about `target`, or else about whatever the printed callout marks. */
 export function planTemplate(skill: string, form: string, ...readers: Reader[]) {
@@ -75,14 +77,15 @@ export function planTemplate(skill: string, form: string, ...readers: Reader[]) 
       const printed = plan && calloutOf(plan, callout);
       const target = givens.target ?? printed?.target;
       if (!plan || !target) throw new Error(`${id} needs a plan and a target on it`);
-      const asking = askingsAt({ plan, target: targetOf(plan, target), item }).find(
+      const spot = { plan, target: targetOf(plan, target), item };
+      const asking = askingsAt(spot).find(
         one => one.asks === (asks ?? one.asks) && (!printed || printed.blank === one.blank),
       );
       if (!asking) throw new Error(`${id} cannot fairly ask ${asks ?? 'anything'} of ${target}`);
       const draft = asking.pose(seed ? createRandom(seed).shuffle : values => [...values]);
       return {
         ...draft,
-        stem: `${circled(callout)}で示す${draft.stem}${asking.blank === 'label' ? hiddenLabelNote(draft.stem) : ''}`,
+        stem: `${circled(callout)}で示す${draft.stem}${asking.blank === 'label' ? hiddenLabelNote(draft.stem, spot.target) : ''}`,
         plan: planView(plan, { target, callout, blank: asking.blank, scope: 'near' }),
       };
     },

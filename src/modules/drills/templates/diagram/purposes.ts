@@ -37,7 +37,8 @@ export const protection: SymbolReader = shown => {
       asks: 'protection',
       about: shown.entry.id,
       pose: mix => ({
-        stem: '図記号の器具が，電路の異常に対して自動的に行う動作は。',
+        // Not "any fault": a main with 欠相保護 also trips on an open neutral.
+        stem: '図記号の器具が，過電流と地絡電流に対して自動的に行う動作は。',
         key: PROTECTIONS[given],
         wrong: mix(others).map(other => PROTECTIONS[other]),
         ...symbolTeaching(shown),

@@ -1,7 +1,9 @@
 import type { Item, Option } from '../../../course';
-import { placeOf, symbolsOf } from '../../../plan';
+import { distance } from '../../../drawing/circuit/geometry';
+import { placeOf, symbolsOf, targetsOf } from '../../../plan';
+import type { Target } from '../../../plan';
 import { pictured } from '../../items';
-import { symbolTeaching } from './families';
+import { signOf, symbolTeaching } from './families';
 import type { Shown, SymbolReader } from './families';
 import type { Mix, Spot } from './onPlan';
 
@@ -80,12 +82,29 @@ export const symbolUse: SymbolReader = shown => {
 const wanted = ({ entry, sign }: Shown) =>
   sign.kind === 'remote_transformer' ? '照明用のリレーに操作電源を送る機器' : entry.name;
 
+/** From a target to the far corner of the crop round it. */
+const SIGHT = 220;
+
+function areSeenTogether(one: Target, other: Target): boolean {
+  if (one.type === 'device' && other.type === 'device') {
+    return distance(one.device.at, other.device.at) < SIGHT;
+  }
+  return 'board' in one && 'board' in other && one.board === other.board;
+}
+
+/** A blank among its own kind could be filled by copying a neighbour. */
+const hasTwinInSight = ({ plan, target, sign }: Shown) =>
+  targetsOf(plan).some(
+    other =>
+      other.id !== target.id && signOf(other)?.kind === sign.kind && areSeenTogether(target, other),
+  );
+
 export const blankedSymbol: SymbolReader = shown => {
   const { target, sign, entry } = shown;
   // The cards of these show two symbols, and a blank hides one.
   const paired =
     sign.kind === 'magnetic_starter' || (target.type === 'device' && target.device.gang);
-  if (paired) return [];
+  if (paired || hasTwinInSight(shown)) return [];
   const proviso = sign.detail ? '\nただし，傍記の数値は問わないものとする。' : '';
   return [
     {
