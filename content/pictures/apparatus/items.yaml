@@ -99,7 +99,7 @@ items:
   - id: pic_float_switch
     name: フロートスイッチ
     aliases: [ふろーとすいっち, 浮きスイッチ]
-    use: 浮きの傾きで水位を検出し，ポンプを運転・停止するのに用いる。
+    use: 水面の上下に合わせて動き，ポンプを運転・停止するのに用いる。
     look: おもりの付いたケーブルの先に，青い洋なし形のものが下がる
     clue: ケーブルの先に，洋なし形の浮きが付く。
     lookAlikes: [pic_level_electrode, pic_cord_switch, pic_photo_switch, pic_switch_motion]
@@ -107,7 +107,7 @@ items:
   - id: pic_level_electrode
     name: フロートレススイッチ電極
     aliases: [ふろーとれすすいっちでんきょく, 電極棒, でんきょくぼう, LF]
-    use: 水に浸った金属棒の間に流れる電流で，水槽の水位を検出するのに用いる。
+    use: 水が電気を通すことを利用して，水位を知るのに用いる。
     look: 黒い丸形の頭部から，長さの違う細い金属棒が 3 本伸びる
     clue: 保持器から，長さの違う金属棒が何本も伸びる。浮きはない。
     lookAlikes: [pic_float_switch, pic_photo_switch, pic_switch_motion, pic_leakage_fire_alarm]

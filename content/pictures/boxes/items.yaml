@@ -24,7 +24,7 @@ items:
   - id: pic_concrete_box
     name: コンクリートボックス
     aliases: [こんくりーとぼっくす, 八角ボックス, はっかく]
-    use: 外向きの耳で型枠に固定し，コンクリートの天井に埋め込んで用いる。
+    use: コンクリートへの埋込み専用の箱で，天井の型枠に固定して用いる。
     look: 縁から2枚の耳が外へ張り出した，八角形の深い金属の箱
     clue: 八角形が多く，型枠に固定する耳が外向きに出る。
     lookAlikes: [pic_outlet_box, pic_pull_box, pic_flush_switch_box_steel, pic_vvf_joint_box]
@@ -52,7 +52,7 @@ items:
   - id: pic_flush_switch_box_steel
     name: 埋込スイッチボックス（金属製）
     aliases: [うめこみすいっちぼっくす, 1個用スイッチボックス]
-    use: 金属管工事で壁に埋め込み，スイッチやコンセントを取り付けるのに用いる。
+    use: 壁に埋め込む箱で，金属管もつなげ，スイッチやコンセントの取付けに用いる。
     look: 丸い打抜き跡があり，短い辺の中央に耳が付いた，細長い金属の箱
     clue: 細長い金属の箱で，ノックアウトがあり，管の差込口は突き出ていない。
     lookAlikes: [pic_exposed_switch_box_steel, pic_flush_switch_box_resin, pic_concrete_box, pic_pull_box]

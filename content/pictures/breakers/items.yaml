@@ -51,7 +51,7 @@ items:
   - id: pic_elcb_3p
     name: 漏電遮断器（3極3素子）
     aliases: [ろうでんしゃだんき, 3P3E, 漏電ブレーカ, 過負荷保護付, ELCB]
-    use: 電線 3 本の幹線などで，地絡と過電流のときだけ遮断するのに用いる。
+    use: 三相の動力回路にも使え，地絡電流と過電流を遮断するのに用いる。
     look: 端子が上下に三つずつで，黄色と灰色のボタンがある灰色の器具。銘板は 3P3E，50A，30mA
     clue: テストボタンと 30mA の表示がある。端子は三つで，リード線はない。
     lookAlikes: [pic_mccb_3p, pic_motor_breaker, pic_elcb_3p_neutral_loss, pic_mccb_2p2e]
@@ -75,7 +75,7 @@ items:
   - id: pic_knife_switch
     name: カバー付ナイフスイッチ
     aliases: [かばーつきないふすいっち, 刃形開閉器, CKS]
-    use: 刃の付いたハンドルを手で起こしたり倒したりして，電路を開閉するのに用いる。
+    use: 電路を手動で開閉し，過電流をヒューズで遮断するのに用いる。
     look: 白い台に黒い覆いがあり，細い溝から銅の刃 3 枚と握りが斜めに立ち上がる
     clue: カバーの溝に，ハンドルと一体の刃が入る。下側のカバーの中にヒューズを付ける。
     lookAlikes: [pic_magnetic_starter, pic_elcb_3p, pic_remote_relay_double, pic_time_switch]

@@ -59,7 +59,7 @@ items:
   - id: pic_pipe_wrench
     name: パイプレンチ
     aliases: [ぱいぷれんち, パイレン]
-    use: 金属管やカップリングをくわえて回し，締め付けるのに用いる。
+    use: 金属管やカップリングを回して締めるのに用いる。
     look: 1 本の柄の先に，ぎざぎざの付いた横向きの口と，調整用の丸いナットがある工具
     clue: 柄は 1 本。歯の付いた横向きの口を，丸いナットで開閉する。
     lookAlikes: [pic_pipe_cutter, pic_pipe_bender, pic_threader, pic_resin_pipe_cutter]
@@ -76,7 +76,7 @@ items:
     use: 2種金属製可とう電線管を切断するのに用いる。
     look: 木の柄に，刃先が波形の長い刃を固定した刃物
     clue: 波形の長い刃をもち，電工ナイフと違って折りたためない。
-    lookAlikes: [pic_electrician_knife, pic_flat_file, pic_chamfer_tool, pic_resin_pipe_cutter]
+    lookAlikes: [pic_electrician_knife, pic_flat_file, pic_chamfer_tool, pic_pipe_cutter]
   - id: pic_resin_pipe_cutter
     name: 合成樹脂管用カッタ
     aliases: [ごうせいじゅしかんようかった, 塩ビカッタ, えんびかった]

@@ -3,7 +3,7 @@ items:
   - id: pic_multimeter
     name: 回路計
     aliases: [かいろけい, テスタ, テスター, マルチメータ]
-    use: レンジを切り換えて，電圧，直流電流，導通を調べるのに用いる。
+    use: 回路の電圧，直流電流，導通を調べるのに用いる。
     look: 何段もの目盛と，ACV，DCV，DCmA，Ω に分かれた切換つまみがあり，赤と黒の棒が付いた計器
     clue: つまみの周りに ACV，DCV，Ω など多くのレンジが並ぶ。
     lookAlikes: [pic_insulation_tester, pic_earth_tester, pic_phase_tester, pic_lux_meter]

@@ -52,7 +52,7 @@ items:
   - id: pic_laser_marker
     name: レーザー墨出し器
     aliases: [れーざーすみだしき, レーザ墨出し器]
-    use: 器具の位置を決める基準線を，壁や天井に映すのに用いる。
+    use: 器具の位置を決める基準線を出すのに用いる。
     look: 3 本の短い脚で立ち，頭部に縦と横の細長い赤い窓がある筒形の機器
     clue: 3 本の脚で立ち，頭部に光の出る細長い窓が縦横にある。
     lookAlikes: [pic_lux_meter, pic_torch, pic_phase_tester, pic_voltage_detector]

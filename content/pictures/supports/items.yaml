@@ -3,7 +3,7 @@ items:
   - id: pic_metal_raceway
     name: 1種金属製線ぴ
     aliases: [いっしゅきんぞくせいせんぴ, メタルモール]
-    use: 壁のスイッチなどへ向かう露出配線の絶縁電線を，目立たないように覆うのに用いる。
+    use: 壁に沿わせる絶縁電線を，目立たないように覆うのに用いる。
     look: ねじ穴のある浅い金属の台に，丸みのある塗装したふたをかぶせた細長いもの
     clue: 浅いベースに丸みのあるキャップをかぶせる。薄く，中に導体はない。
     lookAlikes: [pic_metal_raceway_type2, pic_lighting_duct, pic_cable_rack, pic_trough]
@@ -66,7 +66,7 @@ items:
   - id: pic_burial_marker_sheet
     name: 埋設標識シート
     aliases: [まいせつひょうしきしーと, 埋設シート, ケーブル標識シート]
-    use: 地中のケーブルの上方に埋め，掘る人にケーブルがあることを知らせるのに用いる。
+    use: 地面を掘る人に，下にケーブルがあると知らせるのに用いる。
     look: 赤い字で注意書きが印刷された，オレンジ色の幅の広い帯
     clue: オレンジ色の薄い帯に，赤い注意書きがある。
     lookAlikes: [pic_trough, pic_insulating_tape, pic_fep_conduit, pic_earth_rod]
