@@ -82,12 +82,12 @@ export function crossed(
     [[part, ''] as const, wrongPart].map(([name, partFault]) => {
       const faults = partFault + toolFault;
       const reason = faults || '材料がこの接続に合い，工具もその材料のためのものである。';
-      return pairOf(item(picture), { id: name, name }, !faults, reason);
+      return pairOf(item(picture), { id: name, name }, !faults, reason, '工具');
     }),
   );
   return {
     candidates,
-    askFit: `${lead}工具と材料の組合せとして，適切なものは。`,
+    askFit: `${lead}材料と工具の組合せとして，適切なものは。`,
     teach: () => ({
       point: `${item(tool).name}と，${part}を使う。`,
       working: [...reading, rule, `工具の見分け方：${item(tool).clue}`],

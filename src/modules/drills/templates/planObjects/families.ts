@@ -99,10 +99,18 @@ function outletSketch(outlet: Outlet): Sketch {
   return { words, figure: { image: symbolCard(sign), alt: `コンセント。${words}` } };
 }
 
+/** The picture has six buttons, unlike the example on the symbol's own card. */
+function selectorSketch(): Sketch {
+  const words = '図記号は「6 等分した円の横に，回路数の 6」';
+  const image = symbolCard({ kind: 'remote_selector', detail: '6' });
+  return { words, figure: { image, alt: words } };
+}
+
 /** How a plan would draw a pictured thing. */
 export function sketchOf(picture: string, item: Setting['item']): Sketch | undefined {
   const [outlet, symbol] = [PICTURED_OUTLETS[picture], SYMBOLS[picture]];
   if (outlet) return outletSketch(outlet);
+  if (picture === 'pic_remote_selector') return selectorSketch();
   if (!symbol) return undefined;
   // A second sentence tells of the card's own example, such as its fuse rating.
   const [shape] = item(symbol).look.split('。');

@@ -37,7 +37,7 @@ const WAYS = {
     rule: 'ケーブルは壁の中を通るので，ボックスも壁に埋め込む。管をつなぐ差込口（ハブ）は要らない。',
   },
   concealed: {
-    wiring: '木造以外の建物の隠ぺい配線',
+    wiring: '鉄骨造などの建物の隠ぺい配線',
     drawn: '管の傍記がない実線なので，VVF の隠ぺい配線である。',
     mayUse: FLUSH_PARTS,
     never: NOT_IN_A_WALL,

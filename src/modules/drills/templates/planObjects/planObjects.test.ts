@@ -116,6 +116,11 @@ it('says where each used device is', () => {
   ]);
 });
 
+it('gives the pictured selector a symbol with its own number of buttons', () => {
+  const choices = 'remote_selector switch_three_way switch_four_way switch_delay';
+  expect(ask('survey-switches', 'house', choices).key.reason).toContain('回路数の 6');
+});
+
 it.each(Object.keys(WORKS))('judges nothing both ways for %s work', work => {
   for (const gear of ['tools', 'parts']) {
     const judged = [...usedBy(work, gear).map(use => use.picture), ...neverUsedBy(work, gear)];

@@ -34,16 +34,17 @@ export const candidate = (item: Item, fits: boolean, reason: string): Candidate 
   fits,
 });
 
-/** A picture, with the name of what goes with it. Its id is `picture+partner`. */
+/** A picture, called a `noun`, and the name of what goes with it. Its id is `picture+partner`. */
 export const pairOf = (
   item: Item,
   partner: Pick<Item, 'id' | 'name'>,
   fits: boolean,
   reason: string,
+  noun = 'もの',
 ): Candidate => ({
   ...candidate(item, fits, reason),
   id: `${item.id}+${partner.id}`,
-  text: `＋ ${partner.name}`,
+  text: `${partner.name}と，図の${noun}`,
 });
 
 /** Either tool of a group can do some of the other's work. */

@@ -9,19 +9,22 @@ import { USED_ON, worksOn } from './site';
 import { candidate } from './sorting';
 import type { Candidate, Sorting } from './sorting';
 import { surveyed } from './surveyDevices';
-import { isPiped, listed, neverUsedBy, usedBy, WORKS } from './works';
+import { isPiped, neverUsedBy, usedBy, WORKS } from './works';
 import type { Gear, Work } from './works';
 
 /** The conduits, and the trough, that no run of the plan is in. */
 export const absentWorks = (plan: Plan) =>
   keysOf(WORKS).filter(work => isPiped(work) && !worksOn(plan).includes(work));
 
-export const absence = (work: Work) =>
-  `この配線図に，${WORKS[work].name}の配線（かっこの中が「${WORKS[work].code}」）はない。`;
+function withCode(work: Work) {
+  const { name, code } = WORKS[work];
+  return name === code ? name : `${name}（${code}）`;
+}
 
-/** A tool is only counted out when every work of the plan that takes tools never uses it. */
+export const absence = (work: Work) => `この配線図に，${withCode(work)}の傍記はない。`;
+
+/** A tool or part is only counted out when no work of the plan could use it. */
 function unusedWith(plan: Plan, absent: Work, gear: Gear) {
-  if (gear === 'parts') return listed(WORKS[absent].ownParts);
   const present = worksOn(plan).filter(work => usedBy(work, gear).length);
   return usedBy(absent, gear).filter(({ picture }) =>
     present.every(work => neverUsedBy(work, gear).includes(picture)),
@@ -56,7 +59,7 @@ const gearSurvey =
       teach: key => ({
         point: `この配線図の工事では，${key.name}${key.fits ? 'を使う' : 'は使わない'}。`,
         working: [
-          `傍記のかっこの中を拾うと，使われているのは${piped.map(work => WORKS[work].name).join('，')}である。`,
+          `傍記のかっこの中を拾うと，${piped.map(withCode).join('，')}がある。`,
           `${key.name}：${key.reason}`,
         ],
         remember,

@@ -65,7 +65,7 @@ function pairsOn(plan: Plan, item: Setting['item']): Pair[] {
     wrongWith(
       work,
       [...neverUsedBy(work, 'parts'), ...neverUsedBy(work, 'tools')],
-      picture => `${item(picture).name}は別の工事のためのもので，${WORKS[work].name}には使わない。`,
+      picture => `${item(picture).name}は，${item(picture).use}${WORKS[work].name}には使わない。`,
     ),
   );
   const offThePlan = absentWorks(plan).flatMap(work =>
@@ -109,7 +109,7 @@ const pairSurvey = (shown: typeof captioned) =>
     return {
       candidates,
       askMisfit:
-        'この配線図の工事で，一緒に使う材料や工具を二つずつ示す。組合せが誤っているものは。',
+        '材料や工具を二つずつ示す。この配線図の工事では，組み合わせて使用されることのないものは。',
       teach: key => ({
         point: '二つが互いに合い，しかもこの配線図で使うものかを確かめる。',
         working: [...looksOf(key), key.reason],
