@@ -13,7 +13,7 @@ note:
         - [コンセント, 電圧, 回路計（多くのレンジ）]
         - [コンセント, 極性（どちらの穴に電圧があるか）, 検電器（ペン形）]
         - [照明の下, 明るさ, 照度計（lx）]
-  items: &family
+  items:
     - pic_earth_tester
     - pic_insulation_tester
     - pic_clamp_meter
@@ -34,8 +34,8 @@ quizzes:
         reason: 電圧の値は回路計で，非接地側の穴は検電器で分かる。
       - text: 検相器と検電器
         reason: 検相器は三相の相順を調べるもので，どちらも電圧の値は示さない。
-      - text: 照度計と検電器
-        reason: 照度計は明るさを測るもので，どちらも電圧の値は示さない。
+      - text: 電流計と検電器
+        reason: 電流計では電圧は測れない。左右の穴の間につなぐと短絡する。
       - text: 接地抵抗計と検相器
         reason: 接地抵抗と相順を調べるもので，どちらもこの目的には合わない。
     point: 値を読むのは回路計，電圧の有無を知るのは検電器である。
@@ -44,4 +44,4 @@ quizzes:
       - 検電器を穴に一つずつ当てる。反応するほうが非接地側である。
     remember: 短い穴が非接地側，長い穴が接地側なら正しい。
     source: 電気技術者試験センター 公表問題・解答（2023年上期，2023年下期）
-items: *family
+items: [pic_earth_tester, pic_insulation_tester, pic_multimeter]

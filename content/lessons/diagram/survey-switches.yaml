@@ -16,7 +16,7 @@ note:
         - [D, 便所や浴室の換気扇]
         - [RAS, 玄関，廊下，便所]
         - [A, 屋外灯のそば]
-        - [B，F，LF（二重の丸）, 電動機や水槽のそば]
+        - [B，BL，F，LF（円の中に黒丸）, 電動機や水槽のそば]
   items:
     - sym_switch_two_pole
     - pic_switch_two_pole
