@@ -82,6 +82,17 @@ describe('the joints of a box with a 2.0 mm feed', () => {
   });
 });
 
+test('the working counts the wires to rows of lamps, not the lamps', () => {
+  const circuit = sketch(
+    'src-A A-a a-b A-c c-d A-sw',
+    'a:load:ア b:load:ア c:load:ア d:load:ア sw:switch:ア',
+  );
+  const problem = excerptOf({ circuit, ask: 'connectors', box: 'A' });
+  expect(workingOf(problem, solve(problem.circuit))).toContain(
+    '接地側線：電源側，電灯（ア）2 方向からの 3 本 → 3 本用',
+  );
+});
+
 test('a three-phase run has three conductors, and a fourth only towards an earthed load', () => {
   const circuit = { ...sketch('src-A A-m A-on', 'm:unswitchedLoad on:onwardFeed'), supply: '3p3w' };
   circuit.devices[0].earthWire = true;

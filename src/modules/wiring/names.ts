@@ -36,19 +36,19 @@ export const PILOT_MODES: Partial<Record<DeviceType, string>> = {
 
 export const kindName = ({ name, type }: Device) => name ?? TYPE_NAMES[type];
 
-/** スイッチ（イ）: the brackets keep the kana apart from a name in katakana. */
+/**
+ * スイッチ（イ）: the brackets keep the kana apart from a name in katakana. A row of like lamps loses
+ * its ×2, which would be read as a number of wires.
+ */
 export const deviceName = (device: Device) =>
-  kindName(device).replace(
-    /×\d+$|$/,
-    times => `${device.group ? `（${device.group}）` : ''}${times}`,
-  );
+  `${kindName(device).replace(/×\d+$/, '')}${device.group ? `（${device.group}）` : ''}`;
 
-/** Repeats are counted: 電灯（イ）×2，コンセント. */
-export const counted = (names: readonly string[], times = (count: number) => `×${count}`) =>
+/** Repeats are counted in `unit`: 電灯（イ）2 方向，コンセント. */
+export const counted = (names: readonly string[], unit: string) =>
   unique(names)
     .map(name => {
       const count = names.filter(one => one === name).length;
-      return count > 1 ? `${name}${times(count)}` : name;
+      return count > 1 ? `${name}${name.endsWith('）') ? '' : ' '}${count} ${unit}` : name;
     })
     .join('，');
 
@@ -57,7 +57,7 @@ export function netName({ role, letter }: Pick<Net, 'role' | 'letter'>): string 
   return role === 'phase' ? `${ROLE_NAMES[role]}（${letter}）` : `${letter}の${ROLE_NAMES[role]}`;
 }
 
-export const netNames = (nets: readonly Net[]) => counted(nets.map(netName), n => ` ${n} 本`);
+export const netNames = (nets: readonly Net[]) => counted(nets.map(netName), '本');
 
 /** 1.6 or 5.5, as a plan prints it. */
 export const sizeFigure = (size: WireSize) => size.replace(/mm2?$/, '');

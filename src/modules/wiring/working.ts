@@ -32,11 +32,11 @@ function jointLines({ ask, box }: BoxProblem, wiring: Wiring): string[] {
       .filter(run => joint.runs.includes(run))
       .map(run => destinationName(circuit, run, box, joint.net));
     const wires = ask === 'connectors' ? `${ends.length} 本` : jointWires(joint);
-    return `${netName(joint.net)}：${counted(ends)}からの ${wires} → ${partName(ask, joint)}`;
+    return `${netName(joint.net)}：${counted(ends, '方向')}からの ${wires} → ${partName(ask, joint)}`;
   });
   const repeats = (line: string) => lines.filter(one => one === line).length;
   return [
-    ...unique(lines).map(line => `${line}${repeats(line) > 1 ? ` が ${repeats(line)} か所` : ''}`),
+    ...unique(lines).map(line => `${line}${repeats(line) > 1 ? `（${repeats(line)} か所）` : ''}`),
     `合わせて，${partsName(ask, partsFor(ask, joints) ?? {})}。`,
   ];
 }
