@@ -58,9 +58,9 @@ function conditionsOf(joints: Joint[]): string[] {
   const wires = unique(
     joints.flatMap(({ runs }) => runs.map(run => `${cableOf(run)}${sizeFigure(run.size)}`)),
   );
-  const unmarked = wires.includes('VVF1.6')
-    ? '太さの傍記がない電線は VVF1.6 '
-    : '電線の太さは図のとおり';
+  const thin = wires.filter(wire => wire.endsWith('1.6'));
+  const usual = thin.join() === 'VVF1.6' ? ' VVF1.6 ' : '直径 1.6 mm ';
+  const unmarked = thin.length ? `太さの傍記がない電線は${usual}` : '電線の太さは図のとおり';
   return [
     wires.length === 1 ? `ボックスに入る電線はすべて ${wires.join('')} ` : unmarked,
     '各区間の電線本数（心線数）は最少',

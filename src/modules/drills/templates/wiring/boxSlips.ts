@@ -12,6 +12,7 @@ import {
   SLEEVE_SIZES,
   treeOf,
   unique,
+  wiringsOf,
 } from '../../../wiring';
 import type { BoxAsk, BoxProblem, Joint, Net, Role, Run, Wiring } from '../../../wiring';
 
@@ -96,7 +97,7 @@ function jointSlips(joints: Joint[]): Slip[] {
       ? `${name}の接続を，行き先ごとに分けている。同じ記号の線は 1 か所でつなぐ。`
       : `${name}の接続を 2 か所に分けている。1 か所でまとめてつなげる。`;
     const split = slip(told, ...halves.map(half => ({ net, runs: half })));
-    return [{ ...split, rare: !isSwitched(net) }];
+    return [{ ...split, rare: !isSwitched(net) && runs.length < 4 }];
   });
 }
 
@@ -123,23 +124,36 @@ function sleeveSlips(ask: BoxAsk, joints: Joint[]): Slip[] {
         const told = `の${what}を「${wrong}」としている（正しくは「${right}」）。`;
         const rare =
           wrong === '大' || !nearby.some(some => partFor(ask, { net, runs: some }) === wrong);
-        return [
-          {
-            about: 'table',
-            rare,
-            told: `${wires} ${told}`,
-            misjudge: one => (jointWires(one) === wires ? wrong : undefined),
-          },
-          {
-            about: 'table',
-            rare: true,
-            told: `${netName(net)}の ${wires} ${told}`,
-            misjudge: one => (one === joint ? wrong : undefined),
-          },
-        ];
+        const everywhere: Slip = {
+          about: 'table',
+          rare,
+          told: `${wires} ${told}`,
+          misjudge: one => (jointWires(one) === wires ? wrong : undefined),
+        };
+        const once: Slip = {
+          about: 'table',
+          rare: true,
+          told: `${netName(net)}の ${wires} ${told}`,
+          misjudge: one => (one.net === net && jointWires(one) === wires ? wrong : undefined),
+        };
+        // A row of 中 for pairs of the thinnest wire would tempt nobody.
+        return wrong === '中' && partFor('marks', joint) === '○' ? [once] : [everywhere, once];
       });
   });
   return [overlooked, ...misread];
+}
+
+/** A pair of 3-ways put the other way round still works, but takes more conductors. */
+function turnedSlips(wiring: Wiring, box: string): Slip[] {
+  const loadSide = ({ nets }: Wiring, { id }: Net) =>
+    nets.find(net => net.id === id)?.terminals[0]?.device;
+  const returns = wiring.nets.filter(({ role }) => role === 'return');
+  return wiringsOf(wiring.circuit).flatMap((rival): Slip[] => {
+    const [turned, ...more] = returns.filter(net => loadSide(rival, net) !== loadSide(wiring, net));
+    if (!turned || more.length) return [];
+    const told = `3路スイッチ（${turned.letter}）の電源側と負荷側を逆にとり，電線が最少になっていない。`;
+    return [{ about: turned.id, told, redraw: () => jointsIn(rival, box) }];
+  });
 }
 
 /** The slips that this box invites, likeliest first. */
@@ -166,6 +180,7 @@ export function boxSlips({ ask, box }: BoxProblem, wiring: Wiring): Slip[] {
   }));
   return [
     ...(thickness ? [thickness] : []),
+    ...turnedSlips(wiring, box),
     ...leaving.flatMap(run => runSlips(wiring, box, run)),
     ...table,
     ...jointSlips(joints),

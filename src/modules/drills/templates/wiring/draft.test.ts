@@ -27,6 +27,13 @@ test('each wrong count of a run names the wire that was missed or added', () => 
   expect(reasonFor(5)).toContain('非接地側線の 2 本目');
 });
 
+test('the stem gives the size of unlabelled wires that are not VVF', () => {
+  const circuit = { ...room, runs: room.runs.map(run => ({ ...run, cable: 'IV' })) };
+  expect(draftOf({ circuit, ask: 'sleeves', box: 'A' }, 1).stem).toContain(
+    '太さの傍記がない電線は直径 1.6 mm とし',
+  );
+});
+
 test('four conductors take two 2-core cables', () => {
   expect(draftOf({ circuit: room, ask: 'cables', run: ['A', 's'] }, 1).key.name).toBe(
     'VVF 2心 2 本',
@@ -46,6 +53,7 @@ describe.each(wiringTemplates.filter(({ id }) => /^box.*drawn$/.test(id)))('$id'
   const unshared = (a, b) => a.filter(part => !b.includes(part)).length;
   const spread = (set, all) => all.reduce((sum, b) => sum + unshared(set, b) + unshared(b, set), 0);
   const offMiddle = (set, all) => Math.abs(all.flat().length / 4 - set.length);
+  const kinds = set => new Set(set.map(part => part[0])).size;
 
   test('cannot be guessed from the choices alone', () => {
     const random = createRandom(4);
@@ -60,8 +68,13 @@ describe.each(wiringTemplates.filter(({ id }) => /^box.*drawn$/.test(id)))('$id'
       }, 0) / choices.length;
 
     expect(choices.every(all => new Set(all.map(String)).size === 4)).toBe(true);
-    expect(hitRate(spread)).toBeLessThan(0.35);
-    expect(hitRate((set, all) => -spread(set, all))).toBeLessThan(0.35);
-    expect(hitRate(offMiddle)).toBeLessThan(0.35);
+    for (const look of [spread, offMiddle, set => set.length, kinds]) {
+      expect(hitRate(look)).toBeLessThan(0.35);
+      expect(hitRate((set, all) => -look(set, all))).toBeLessThan(0.35);
+    }
+    const knownByCount = choices.filter(([key, ...wrong]) =>
+      wrong.every(set => set.length !== key.length),
+    );
+    expect(knownByCount.length / choices.length).toBeLessThan(0.02);
   });
 });

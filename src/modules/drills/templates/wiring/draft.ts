@@ -15,8 +15,10 @@ const OPENERS = ['\nただし，', 'また，', 'なお，'];
 export function draftOf(problem: Problem, callout: number, given: string[] = []): Draft {
   const wiring = fairWiring(problem);
   if (!wiring) throw new Error('The place has two defensible answers, or parts with no picture');
-  // The same problem always shows the same wrong choices.
-  const random = createRandom(parseInt(hash(workingOf(problem, wiring).join()), 36));
+  // The same problem always shows the same wrong choices, however it is worded or laid out.
+  const place = 'box' in problem ? problem.box : problem.run;
+  const nets = wiring.nets.map(({ id, runs }) => [id, ...runs.map(({ size }) => size)]);
+  const random = createRandom(parseInt(hash([problem.ask, place, nets].join()), 36));
   const { asking, conditions, notes, ...posed } =
     'box' in problem ? poseBox(problem, wiring, random) : poseRun(problem, wiring, random);
 

@@ -1,4 +1,12 @@
-import { answerTo, conductorsIn, jointsIn, runBetween, sleeveFor, unique } from '../../../wiring';
+import {
+  answerTo,
+  conductorsIn,
+  jointsIn,
+  partFor,
+  runBetween,
+  sleeveFor,
+  unique,
+} from '../../../wiring';
 import type { Joint, Problem, Run, Wiring } from '../../../wiring';
 
 export const PICTURED_CABLES = ['VVF', 'VVR', 'CV'] as const;
@@ -61,5 +69,8 @@ export function interestOf(problem: Problem): number {
   }
   const joints = jointsIn(wiring, problem.box);
   const usual = joints.length < MOST_PARTS && joints.every(({ runs }) => runs.length < MOST_PORTS);
-  return Number(usual && branches(joints) && joints.length >= 3);
+  // Most boxes take 小 alone, which would make the set without 中 a good guess.
+  const allSmall =
+    problem.ask === 'sleeves' && joints.every(one => partFor('sleeves', one) === '小');
+  return Number(usual && branches(joints) && joints.length >= 3) / (allSmall ? 2 : 1);
 }

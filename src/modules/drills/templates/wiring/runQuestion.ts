@@ -11,6 +11,7 @@ import {
   netName,
   netNames,
   runBetween,
+  unique,
 } from '../../../wiring';
 import type { Net, Run, RunProblem, Wiring } from '../../../wiring';
 import { cableOf, MOST_CORES, PICTURED_CABLES } from './fairness';
@@ -42,6 +43,9 @@ function surplus(wiring: Wiring, run: Run): string[] {
       .reverse()
       .filter(net => takers(net) > 1)
       .map(net => `1 本を共用できる${netName(net)}の 2 本目`),
+    ...absent
+      .filter(({ role, letter }) => role === 'return' && !travelling(letter))
+      .map(net => `ここを通らない${netName(net)}`),
     ...(nets.some(({ role }) => role === 'earth') ? [] : ['図にない接地線']),
   ];
 }
@@ -98,10 +102,21 @@ function cableOptions(wiring: Wiring, run: Run, right: string, random: Random) {
   };
 }
 
+function ruleFor({ circuit }: Wiring, nets: Net[]): string {
+  const ends = nets.flatMap(net => (net.role === 'traveller' ? devicesOn(circuit, net) : []));
+  if (ends.some(({ type }) => type === 'switch4way')) {
+    return '4路スイッチは 3路スイッチの間に入り，両隣のスイッチと連絡線 2 本ずつでつながる。';
+  }
+  return ends.length
+    ? '3路スイッチの間は連絡線が 2 本。0 端子は，一方に非接地側線，もう一方に帰り線。'
+    : '白は負荷とコンセントへ，黒はスイッチとコンセントへ。帰り線は記号ごとに 1 本。';
+}
+
 export function poseRun(problem: RunProblem, wiring: Wiring, random: Random): Posed {
   const run = runBetween(problem.circuit, problem.run);
   const nets = conductorsIn(wiring, run);
-  const right = `${netNames(nets)}の，合わせて ${nets.length} 本が通る。`;
+  const total = unique(nets.map(netName)).length > 1 ? `の，合わせて ${nets.length} 本` : '';
+  const right = `${netNames(nets)}${total}が通る。`;
   const notes = nets.some(({ role }) => role === 'earth') ? ['接地線も 1 本と数える。'] : [];
   if (problem.ask === 'cables') {
     return {
@@ -110,11 +125,13 @@ export function poseRun(problem: RunProblem, wiring: Wiring, random: Random): Po
       notes,
       ...cableOptions(wiring, run, right, random),
       point: '区間を通る電線を数え，心線の合計がその本数になるケーブルを選ぶ。',
-      remember: '4 本は 2心を 2 本，5 本は 2心と 3心を 1 本ずつ使う。',
+      remember:
+        nets.length > 3
+          ? '4 本は 2心を 2 本，5 本は 2心と 3心を 1 本ずつ使う。'
+          : ruleFor(wiring, nets),
     };
   }
   const number = (count: number, reason: string) => ({ text: `${count}`, rank: count, reason });
-  const hasTravellers = nets.some(({ role }) => role === 'traveller');
   return {
     asking: '区間に通す電線の最少本数（心線数）は。',
     conditions: [],
@@ -122,8 +139,6 @@ export function poseRun(problem: RunProblem, wiring: Wiring, random: Random): Po
     key: number(nets.length, right),
     wrong: miscounts(wiring, run).map(({ count, reason }) => number(count, reason)),
     point: '複線図を描き，区間の手前と先を結ぶ電線だけを数える。',
-    remember: hasTravellers
-      ? '3路スイッチの間は連絡線が 2 本。0 端子は，一方に非接地側線，もう一方に帰り線。'
-      : '白は負荷とコンセントへ，黒はスイッチとコンセントへ。帰り線は記号ごとに 1 本。',
+    remember: ruleFor(wiring, nets),
   };
 }

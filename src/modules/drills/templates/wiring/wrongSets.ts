@@ -1,5 +1,5 @@
 import type { Random } from '../../../random';
-import { first, leastBy, partFor, sum, unique } from '../../../wiring';
+import { CRIMP_MARKS, first, leastBy, partFor, sum, unique } from '../../../wiring';
 import type { BoxAsk, Joint } from '../../../wiring';
 import type { Slip } from './boxSlips';
 import { MOST_PARTS, MOST_PORTS } from './fairness';
@@ -11,8 +11,9 @@ export interface PartSet {
 }
 
 const MOST_KINDS = 4;
-const POOL = 16;
+const POOL = 10;
 const TRIALS = 40;
+const ALL_LEVEL = 0.2;
 
 const oddity = ({ rare }: Slip) => (rare ? 2.5 : 1);
 
@@ -24,6 +25,9 @@ export function partSet(ask: BoxAsk, joints: Joint[], slips: Slip[]): PartSet {
 }
 
 const nameOf = ({ parts }: PartSet) => parts.join();
+
+/** A connector's ports, or a sleeve's place in the order of sizes. */
+const bulk = (part: string) => Number(part) || CRIMP_MARKS.findIndex(mark => mark === part);
 
 /** How many parts one set has that the other lacks, both ways. */
 function distance(a: PartSet, b: PartSet): number {
@@ -56,31 +60,50 @@ function outcomes(ask: BoxAsk, joints: Joint[], slips: Slip[]): PartSet[] {
   return [...singles, ...fresh(pairs)];
 }
 
+/** What can be told of a set without looking at the circuit. */
+const LOOKS: ((set: PartSet, all: PartSet[]) => number)[] = [
+  (set, all) => sum(all.map(other => distance(set, other))),
+  ({ parts }) => unique(parts).length,
+  ({ parts }) => sum(parts.map(bulk)) / parts.length,
+];
+
+/**
+ * Draws three sets: one with as many parts as the key, so that counting the joints is not enough,
+ * and two that both have one more, one fewer or as many, so that no count stands out.
+ */
+function dealer(key: PartSet, likeliestFirst: PartSet[], random: Random): () => PartSet[] {
+  const withMore = (more: number) =>
+    likeliestFirst.filter(({ parts }) => parts.length === key.parts.length + more).slice(0, POOL);
+  const level = withMore(0);
+  const beside = random.shuffle([withMore(-1), withMore(1)]).find(sets => sets.length >= 2);
+  if (level.length >= 3 && (!beside || random.chance(ALL_LEVEL))) {
+    return () => random.sample(level, 3);
+  }
+  return beside && level.length
+    ? () => random.shuffle([random.pick(level), ...random.sample(beside, 2)])
+    : () => random.sample(likeliestFirst.slice(0, POOL), 3);
+}
+
 /**
  * Three wrong sets. If each were one slip from the key, the key would be the set most like the
- * others, so some hold two slips, and chance says how typical the key is to look, in kind and number.
+ * others, so some hold two slips, and chance says where the key is to stand in each of its looks.
  */
 export function wrongSets(ask: BoxAsk, joints: Joint[], slips: Slip[], random: Random): PartSet[] {
   const key = partSet(ask, joints, []);
   const farFetched = (set: PartSet) => sum(set.slips.map(oddity));
-  const pool = random
+  const likeliestFirst = random
     .shuffle(outcomes(ask, joints, slips))
-    .sort((a, b) => farFetched(a) - farFetched(b))
-    .slice(0, POOL);
-  // Few boxes let the key have the most extreme count, so that is tried for more often.
-  const [centrality, middling] = [random.int(0, 3), random.pick([0, 1, 2, 3, 3, 3])];
+    .sort((a, b) => farFetched(a) - farFetched(b));
+  const aims = LOOKS.map(look => ({ look, wanted: random.int(0, 3) }));
 
-  const trials = Array.from({ length: TRIALS }, () => random.sample(pool, 3));
+  const trials = Array.from({ length: TRIALS }, dealer(key, likeliestFirst, random));
   return first(
     leastBy(trials, wrong => {
       const all = [key, ...wrong];
-      const spreads = all.map(set => sum(all.map(other => distance(set, other))));
-      const totals = all.map(({ parts }) => parts.length);
-      return (
-        Math.abs(standing(spreads) - centrality) +
-        Math.abs(standing(totals.map(total => Math.abs(4 * total - sum(totals)))) - middling) +
-        sum(wrong.map(farFetched)) / 3
+      const misses = aims.map(({ look, wanted }) =>
+        Math.abs(standing(all.map(set => look(set, all))) - wanted),
       );
+      return sum(misses) + sum(wrong.map(farFetched)) / 3;
     }),
   );
 }
