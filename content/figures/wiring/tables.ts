@@ -9,12 +9,12 @@ const lampOn = (group: string) => [here('switch', group), elsewhere('load', grou
 const stairs = [elsewhere('load', 'ウ'), elsewhere('switch3way', 'ウ')];
 
 const FRAMES: Record<string, Device[]> = {
-  '電灯だけ，コンセントだけ': [here('outlet')],
+  '電灯 1 灯，又はコンセント': [here('outlet')],
   'スイッチ 1 個': lampOn('ア'),
   'スイッチ 2 個': [...lampOn('ア'), ...lampOn('イ')],
   スイッチとコンセント: [...lampOn('ア'), here('outlet')],
   '3路スイッチ': [...stairs, here('switch3way', 'ウ')],
-  電源側の3路とスイッチ: [...stairs, here('switch3way', 'ウ'), ...lampOn('ア')],
+  '3路（電源側）とスイッチ 1 個': [...stairs, here('switch3way', 'ウ'), ...lampOn('ア')],
   '4路スイッチ': [...stairs, elsewhere('switch3way', 'ウ'), here('switch4way', 'ウ')],
   スイッチと常時点灯の表示灯: [...lampOn('ア'), here('pilotAlways')],
   スイッチと同時点滅の表示灯: [...lampOn('ア'), here('pilotWhenOn', 'ア')],

@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 import type { Option } from '../../../course';
-import { rearSchematic, rearView } from '../../../drawing/rear';
+import { isPilot, rearSchematic, rearView } from '../../../drawing/rear';
 import type { Hookup, Mounted } from '../../../drawing/rear';
 import { createRandom } from '../../../random';
 import { first } from '../../../wiring';
@@ -35,6 +35,7 @@ export const variantGiven = v.optional(
 export function rearDraft(subject: string, devices: readonly Mounted[], variant: number): Draft {
   const { key, wrong } = hookupsOf(devices, createRandom(variant));
   const { keyReason, ...teaching } = teachingOf(devices);
+  const papers = devices.some(isPilot) ? '2021年上期，2022年下期，2023年上期' : '2023年上期';
   const option = (hookup: Hookup, name: string, reason: string): Option => ({
     figure: { image: rearView(devices, coloured(hookup)), alt: describe(devices, hookup) },
     name,
@@ -48,6 +49,6 @@ export function rearDraft(subject: string, devices: readonly Mounted[], variant:
     ),
     ...teaching,
     explanationFigure: { image: rearSchematic(devices), alt: `回路図。${keyReason}` },
-    source: '電気技術者試験センター 公表問題・解答（2023年上期午前）',
+    source: `電気技術者試験センター 公表問題・解答（${papers}）`,
   };
 }

@@ -56,7 +56,7 @@ export function conditionsOf(devices: readonly Mounted[]): string {
   const colours =
     'ただし，黒線は電源の非接地側，白線は電源の接地側，赤線は負荷につながるものとする。';
   return pilot
-    ? `${colours}また，上側の器具は確認表示灯で，${PILOT_MODES[pilot]}とする。`
+    ? `${colours}また，選択肢の上側の器具は確認表示灯で，${PILOT_MODES[pilot]}とする。`
     : colours;
 }
 
