@@ -82,3 +82,45 @@ quizzes:
     remember: プルは「引く」。
     explanationImage: pic_pull_box
     source: *source
+  - id: box-for-slab
+    stem: ビルの天井の型枠に固定してそのまま埋め込み，電線管をつなぐのに用いるものは。
+    choices:
+      - { text: コンクリートボックス, correct: true, reason: 建物のコンクリートに埋め込むための箱である。 }
+      - { text: VVF用ジョイントボックス, reason: ケーブルの接続部分を覆うもので，管はつなげない。 }
+      - { text: 露出スイッチボックス, reason: 壁の表面に取り付ける箱で，埋め込まない。 }
+      - { text: 埋込連用取付枠, reason: 器具をボックスに固定する枠で，管はつなげない。 }
+    point: コンクリートの天井に埋め込む箱は，コンクリートボックスである。
+    remember: 埋め込むならコンクリートボックス，VVF の接続を覆うなら VVF用ジョイントボックス。
+    explanationImage: pic_concrete_box
+    source: *source
+  - id: stud-purpose
+    stem: アウトレットボックスの底に，フィクスチュアスタッドを取り付ける目的は。
+    choices:
+      - { text: 照明器具の重さを支える。, correct: true, reason: 箱の底に固定して，重い器具をつる。 }
+      - { text: 箱の口を壁面に合わせる。, reason: 塗りしろカバーの役目である。 }
+      - { text: 穴の縁からケーブルを守る。, reason: ゴムブッシングの役目である。 }
+      - { text: 埋込形のスイッチを固定する。, reason: 埋込連用取付枠の役目である。 }
+    point: フィクスチュアスタッドは，照明器具を支える金具である。
+    remember: フィクスチュアは「照明器具」。
+    source: *source
+  - id: flush-with-wall
+    stem: 壁に埋め込んだアウトレットボックスの口が，仕上げ面より奥になる。口を仕上げ面に合わせるために取り付けるものは。
+    choices:
+      - { text: 塗りしろカバー, correct: true, reason: 箱の前面に付けて，壁の仕上げの厚さだけ口を前に出す。 }
+      - { text: ゴムブッシング, reason: 箱の穴の縁からケーブルを守る部品である。 }
+      - { text: フィクスチュアスタッド, reason: 箱の底に付けて，照明器具を支える金具である。 }
+      - { text: ロックナット, reason: 金属管を箱に締め付けて固定する部品である。 }
+    point: 埋め込んだ箱の口は，塗りしろカバーで壁面に合わせる。
+    remember: 「塗りしろ」は，壁を塗る厚さのこと。
+    explanationImage: pic_plaster_cover
+    source: *source
+  - id: home-of-breakers
+    stem: 住宅の各分岐回路の配線用遮断器を，1 箇所にまとめて収めるのに用いるものは。
+    choices:
+      - { text: 分電盤, correct: true, reason: 遮断器や開閉器をまとめて収める。 }
+      - { text: プルボックス, reason: 多数の管が集まる箇所で，通線を楽にする箱である。 }
+      - { text: アウトレットボックス, reason: 電線の接続や，照明器具の取付けに用いる箱である。 }
+      - { text: スイッチボックス, reason: スイッチやコンセントを取り付ける箱である。 }
+    point: 遮断器をまとめて収めるのは，ボックスではなく分電盤である。
+    remember: ボックスの用途に「遮断器を収める」とあれば誤り。
+    source: *source

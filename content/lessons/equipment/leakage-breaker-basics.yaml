@@ -72,3 +72,24 @@ quizzes:
     remember: 零相変流器と見たら，地絡（漏電）の検出。
     explanationImage: fig_breaker_senses_leakage
     source: *source
+  - id: sensed-difference
+    stem: 単相2線式の回路で，漏電遮断器を通る行きの電流が 8.06 A，帰りの電流が 8.02 A であった。零相変流器が検出する電流［mA］は。
+    choices:
+      - { text: 20, reason: 帰りの電流の端数だけを見ている。 }
+      - { text: 40, correct: true, reason: 行きと帰りの差が，大地へ漏れた電流である。 }
+      - { text: 60, reason: 行きの電流の端数だけを見ている。 }
+      - { text: 80, reason: 二つの端数を足している。向きが逆なので，差をとる。 }
+    point: 零相変流器は，行きと帰りの電流の差を検出する。
+    working: [8.06 − 8.02 = 0.04 A = 40 mA]
+    remember: 帰ってこない分が，漏れた電流。
+    source: キルヒホッフの法則
+  - id: rated-sensitivity
+    stem: 漏電遮断器に表示された「定格感度電流 30 mA」の意味は。
+    choices:
+      - { text: 漏れ電流が 30 mA になれば，必ず動作する。, correct: true, reason: 必ず動作する漏れの大きさが，定格感度電流である。 }
+      - { text: 負荷電流が 30 mA になれば，必ず動作する。, reason: 負荷電流は行きと帰りが等しく，漏電としては検出されない。 }
+      - { text: 漏れ電流が 30 mA を超えると，動作しなくなる。, reason: 30 mA を超える漏れでも動作する。 }
+      - { text: 遮断器そのものが，常に 30 mA を消費する。, reason: 遮断器の消費電流を表す値ではない。 }
+    point: 定格感度電流は，漏電遮断器が必ず動作する漏れ電流の大きさである。
+    remember: mA の表示は漏れ電流，A の表示は負荷電流。
+    source: *source

@@ -93,3 +93,41 @@ quizzes:
     remember: 太陽電池と組むのは，パワーコンディショナ。
     explanationImage: fig_solar_chain
     source: *source
+  - id: order-of-gear
+    stem: 住宅の系統連系型の太陽電池発電設備で，太陽電池の電気が通る順序として，正しいものは。
+    choices:
+      - { text: 接続箱 → パワーコンディショナ → 分電盤, correct: true, reason: 直流をまとめ，交流に変えてから分電盤へ送る。 }
+      - { text: 接続箱 → 分電盤 → パワーコンディショナ, reason: 直流のままでは，交流の分電盤につなげない。 }
+      - { text: パワーコンディショナ → 分電盤 → 接続箱, reason: 接続箱は，太陽電池からの直流の配線を最初にまとめる。 }
+      - { text: 分電盤 → 接続箱 → パワーコンディショナ, reason: 分電盤につなぐのは，交流に変えた後である。 }
+    point: 接続箱でまとめ，パワーコンディショナで交流にして，分電盤へ送る。
+    remember: まとめる，変える，配る。
+    explanationImage: fig_solar_chain
+    source: *source
+  - id: most-dc-volts
+    stem: |
+      太陽電池モジュールからの直流の配線を，住宅の屋内に施設する。認められる対地電圧の最大値［V］は。
+      ただし，地絡の保護など，必要な条件は全て満たすものとする。
+    choices:
+      - { text: 150, reason: 住宅の屋内電路の，原則の上限である。 }
+      - { text: 300, reason: 定格消費電力 2 kW 以上の機器に認められる上限である。 }
+      - { text: 450, correct: true, reason: 太陽電池からの屋内配線は，条件付きで直流 450 V 以下にできる。 }
+      - { text: 600, reason: 交流の低圧の上限である。 }
+      - { text: 750, reason: 直流の低圧の上限である。 }
+    point: 太陽電池からの直流の屋内配線は，条件付きで対地電圧 450 V まで認められる。
+    remember: 住宅は原則 150 V，太陽電池の直流は 450 V。
+    source: 電技解釈 第143条
+  - id: reverse-flow
+    stem: |
+      系統連系した住宅で，パワーコンディショナが 3.5 kW を出力し，屋内の負荷が 1.5 kW を消費している。配電線へ送り出される電力［kW］は。
+      ただし，蓄電池はなく，配線の損失は無視するものとする。
+    choices:
+      - { text: 0, reason: 連系していれば，余った電力は配電線へ流れ出る。 }
+      - { text: 1.5, reason: 屋内の負荷が消費する電力である。 }
+      - { text: 2, correct: true, reason: 出力から，屋内で使う分を引いた残りである。 }
+      - { text: 3.5, reason: 屋内で使う分を引いていない。 }
+      - { text: 5, reason: 出力と消費電力を足している。 }
+    point: 使い切れない電力は，配電線へ流れ出る（逆潮流）。
+    working: [3.5 − 1.5 = 2 kW]
+    remember: 電気が逆向きにも流れるので，漏電遮断器は逆接続可能型。
+    source: エネルギー保存の法則

@@ -53,3 +53,26 @@ statementSets:
         no: 補助接地極は，E の接地線に直接触れさせておく。
         why: 大地を通して測るので，補助接地極は地面に打ち込む。
         source: 日置電機 接地抵抗計の取扱説明書
+quizzes:
+  - id: distances-from-e
+    stem: 被測定接地極 E から同じ向きに，電圧用の補助接地極 P と電流用の補助接地極 C を打ち込む。E からの距離の組合せとして，最も適切なものは。
+    choices:
+      - { text: P は 10 m，C は 20 m, correct: true, reason: E，P，C の順に，約 10 m ずつ離れている。 }
+      - { text: P は 20 m，C は 10 m, reason: P と C が逆である。中央には P を置く。 }
+      - { text: P は 1 m，C は 2 m, reason: 極どうしが近すぎて，互いに影響し合う。 }
+      - { text: P は 19 m，C は 20 m, reason: P が C に近すぎて，C の分の電圧まで測ってしまう。 }
+    point: E を端にして，P，C の順に約 10 m ずつ離す。
+    remember: E，P，C の順に，一直線に約 10 m ずつ。
+    explanationImage: fig_earth_probes
+    source: 電気技術者試験センター 公表問題・解答（2022年上期，2023年上期）
+  - id: ohms-from-readings
+    stem: 被測定接地極 E，補助接地極 P，C を正しく並べ，E と C の間に交流 0.1 A を流した。電圧は，E と P の間が 4 V，P と C の間が 10 V であった。E の接地抵抗［Ω］は。
+    choices:
+      - { text: 40, correct: true, reason: E と P の間の電圧を，電流で割った値である。 }
+      - { text: 60, reason: 二つの電圧の差を，電流で割っている。 }
+      - { text: 100, reason: P と C の間の電圧から求まるのは，C の接地抵抗である。 }
+      - { text: 140, reason: E と C の接地抵抗の合計である。 }
+    point: 接地抵抗は，E と P の間の電圧を，E と C の間に流した電流で割って求める。
+    working: ["R = {4}/{0.1} = 40 Ω"]
+    remember: 電流は E と C，電圧は E と P。
+    source: オームの法則，日本地工「接地抵抗測定」

@@ -67,3 +67,36 @@ statementSets:
       - id: crushing
         no: 重い台車が通る床面に，2種の管を防護せずに配管した。
         why: 可とう電線管は，重量物の圧力や著しい衝撃を受けないように施設する。
+quizzes:
+  - id: longest-unearthed
+    stem: 使用電圧 100 V の屋内配線を，乾燥した場所に2種金属製可とう電線管で施設する。管のD種接地工事を省略できる長さの最大値［m］は。
+    choices:
+      - { text: 2, reason: 省略できる長さだが，最大値ではない。 }
+      - { text: 4, correct: true, reason: 可とう電線管の接地を省けるのは，4 m 以下のときだけである。 }
+      - { text: 6, reason: 4 m を超えるので，接地が要る。 }
+      - { text: 8, reason: 8 m 以下の省略は金属管工事の定めで，可とう電線管にはない。 }
+    point: 可とう電線管のD種接地工事は，管の長さが 4 m 以下なら省略できる。
+    remember: 可とう電線管は 4 m だけ。8 m は金属管。
+    explanationImage: fig_flexible_conduit_limits
+    source: 電技解釈 第160条
+  - id: place-for-type-one
+    stem: 使用電圧 200 V の屋内配線で，1種金属製可とう電線管を**使用できる**場所は。
+    choices:
+      - { text: 乾燥した，点検できる隠ぺい場所, correct: true, reason: 乾燥していて点検できるので，1種も使える。 }
+      - { text: 乾燥した，点検できない隠ぺい場所, reason: 点検できない場所には，2種を使う。 }
+      - { text: 湿気の多い，点検できる隠ぺい場所, reason: 湿気の多い場所には，防湿装置を施して2種を使う。 }
+      - { text: 水気のある，展開した場所, reason: 展開した場所でも，水気があれば1種は使えない。 }
+    point: 1種は，展開した場所と点検できる隠ぺい場所のうち，乾燥した所に限られる。
+    remember: 2種はどこでも，1種は乾燥して点検できる場所。
+    source: 電技解釈 第160条
+  - id: least-radius
+    stem: 内径 24 mm の2種金属製可とう電線管を，取り外せない箇所で曲げる。曲げの内側の半径の最小値［mm］は。
+    choices:
+      - { text: 48, reason: 内径の 2 倍では，どの場所でも足りない。 }
+      - { text: 72, reason: 内径の 3 倍でよいのは，露出した場所などで管を取り外せるときである。 }
+      - { text: 144, correct: true, reason: 内径の 6 倍である。 }
+      - { text: 288, reason: 半径ではなく，曲げの直径に当たる値である。 }
+    point: 取り外せない箇所では，内側の半径を管の内径の 6 倍以上とする。
+    working: [24×6 = 144 mm]
+    remember: 原則は 6 倍，取り外せるなら 3 倍。
+    source: 公共建築工事標準仕様書（電気設備工事編）2.5.3

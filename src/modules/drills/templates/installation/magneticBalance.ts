@@ -27,6 +27,8 @@ const SUPPLIES = {
       'A1 A2|A3',
       'A1 B1|A2 B3',
       'A1 A2 A3|B1 B3',
+      'A1 A3|A2',
+      'A1 A2 B2 B3',
     ],
   },
   '3φ3W': {
@@ -40,6 +42,7 @@ const SUPPLIES = {
       'A1 A2 A3 B1|B2 B3',
       'A1 A2|A3 B1 B2',
       'A1 B1|A2 B2|A3 B3',
+      'A1 A2 A3|B1|B2',
     ],
   },
 };
