@@ -30,6 +30,12 @@ it('shows the main breaker with the earth of its board', () => {
   expect(shows(focus, [main.x, main.y], 0)).toBe(true);
 });
 
+it('shows the voltage of the supply with the earth of its board', () => {
+  const { focus } = planView(practice, { target: 'L1.earth', scope: 'near' });
+  const words = marksOf(practice).filter(({ owner }) => owner === 'the supply of L1');
+  expect(words.map(({ box }) => shows(focus, [box.x, box.y], 0))).toEqual([true, true]);
+});
+
 it('shows the whole sheet for a survey', () => {
   expect(planView(house, { callout: 19, scope: 'sheet' })).toEqual({
     sheet: 'house',

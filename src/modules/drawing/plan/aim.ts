@@ -15,6 +15,9 @@ const ARROW_LENGTHS = [24, 36, 50, 68, 90];
 const DIRECTIONS = 24;
 const REACH = 140;
 const MOST_SPOTS = 4;
+/** For each unit by which an arrow to a label falls short of its symbol. */
+const STOPPING_SHORT = 4;
+const GRAZING_TEXT = 30;
 const CROSSING = { detail: 4, wall: 6, wire: 45, symbol: CLASH, text: CLASH };
 
 /** Something to point at: a box, or a spot on a wire that lies at `angle`. */
@@ -22,6 +25,8 @@ interface Spot {
   box: Region;
   cost: number;
   angle?: number;
+  /** Of a label: the symbol that an arrow to it stops short of. */
+  symbol?: Region;
 }
 
 /** The clearest stretches of a run, near its label if it has one. */
@@ -54,12 +59,18 @@ function spotsOf(own: readonly Mark[], aim: Aim, marks: readonly Mark[]): Spot[]
   const [symbols = [], texts = []] = ['symbol', 'text'].map(role =>
     own.flatMap(mark => (mark.role === role ? (mark.heart ?? mark.box) : [])),
   );
+  const symbol = unionOf(symbols);
   // A switch in a gang may be reached only by way of its label.
-  const label = symbols.length === 1 && texts.length ? [{ box: unionOf(texts), cost: 40 }] : [];
-  return [{ box: unionOf(symbols), cost: 0 }, ...label];
+  const label =
+    symbols.length === 1 && texts.length ? [{ box: unionOf(texts), cost: 0, symbol }] : [];
+  return [{ box: symbol, cost: 0 }, ...label];
 }
 
-function arrowsTo({ box, cost, angle }: Spot, direction: number, lengths: readonly number[]) {
+function arrowsTo(
+  { box, cost, angle, symbol }: Spot,
+  direction: number,
+  lengths: readonly number[],
+) {
   const [x, y] = centreOf(box);
   const [dx, dy] = [Math.cos(direction), Math.sin(direction)];
   const toEdge = Math.min(
@@ -72,11 +83,12 @@ function arrowsTo({ box, cost, angle }: Spot, direction: number, lengths: readon
   const square = Math.abs(dx * dy) < 0.1 ? 14 : 0;
   const glancing =
     angle === undefined ? 0 : Math.cos(direction - (angle * Math.PI) / 180) ** 4 * 90;
+  const short = symbol ? distance(out(gap), centreOf(symbol)) * STOPPING_SHORT : 0;
   return lengths.map(length => ({
     onto: box,
     tip: out(gap),
     at: out(gap + length + CALLOUT_RADIUS),
-    cost: cost + square + glancing + length * 0.7,
+    cost: cost + square + glancing + short + length * 0.7,
   }));
 }
 
@@ -99,6 +111,7 @@ function costOfArrow(
     if (segment ? crosses(shaft, segment) : cuts(shaft, box)) cost += CROSSING[mark.role];
     const astray = covers(head, obstacle) || (mark.role === 'symbol' && overlaps(point, box));
     if (astray && !aimedAt(mark)) cost += Math.min(CROSSING[mark.role] * 2, 60);
+    if (mark.role === 'text' && overlaps(grown(head, 2), box)) cost += GRAZING_TEXT;
   }
   return cost;
 }

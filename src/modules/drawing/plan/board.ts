@@ -43,13 +43,16 @@ function layoutOf(plan: Plan, { id, at: [x, y], branches, above = 0 }: Board) {
 
 export const boardFrame = (plan: Plan, board: Board): Region => layoutOf(plan, board).frame;
 
+/** The owner of the words that give a board's supply: 3φ3W 200V. */
+export const supplyLabelOf = ({ id }: Board) => `the supply of ${id}`;
+
 /** The supply's way in: a feeder's letter, or the service drop, the meter and the outer wall. */
 function intakeMarks(plan: Plan, board: Board, frame: Region, [busEnd, y]: Point): Mark[] {
   const { code, rating } = SUPPLY_SYSTEMS[board.supply];
   const feeder = letterOf(plan, board.id);
   const start = frame.x + (feeder ? FEEDER.firstTap : SERVICE.drop);
   const supply = [
-    ...stackMarks('the supply', [code, rating], [frame.x + 42, y - 32]),
+    ...stackMarks(supplyLabelOf(board), [code, rating], [frame.x + 42, y - 32]),
     diagramWire('the bus', [
       [start, y],
       [busEnd, y],

@@ -3,6 +3,7 @@ import { calloutOf, devicesOn, partId, runsOn, supplyAt } from '../../plan';
 import type { Blank, Callout, Plan } from '../../plan';
 import { group, INK, svgDocument } from '../svg';
 import { aimCallout } from './aim';
+import { supplyLabelOf } from './board';
 import { calloutMarks } from './callout';
 import { around, centreOf, grown, unionOf } from './regions';
 import { marksOf, sceneOf, sheetOf } from './sheet';
@@ -31,19 +32,22 @@ function cropRound(plan: Plan, boxes: Region[]): Region {
   return { x: within(x, plan.width - width), y: within(y, plan.height - height), width, height };
 }
 
+const boxesOwnedBy = (plan: Plan, owners: string[]) =>
+  marksOf(plan).flatMap(({ owner, box }) => (owners.includes(owner) ? box : []));
+
 function circuitBoxes(plan: Plan, target: string): Region[] {
   const { branch } = supplyAt(plan, target);
   if (!branch) throw new Error(`${target} is on no circuit`);
   const parts = [...devicesOn(plan, branch.letter), ...runsOn(plan, branch.letter)];
-  const owners = new Set(parts.map(({ id }) => id));
-  return marksOf(plan).flatMap(({ owner, box }) => (owners.has(owner) ? box : []));
+  const owners = parts.map(({ id }) => id);
+  return boxesOwnedBy(plan, owners);
 }
 
-/** A board's earth is judged with its main breaker in sight. */
-function mainBreakerBoxes(plan: Plan, target: string): Region[] {
+/** A board's earth is judged with its voltage and its main breaker in sight. */
+function intakeBoxes(plan: Plan, target: string): Region[] {
   const board = plan.boards.find(({ id }) => partId(id, 'earth') === target);
   if (!board) return [];
-  return marksOf(plan).flatMap(({ owner, box }) => (owner === partId(board.id, 'main') ? box : []));
+  return boxesOwnedBy(plan, [supplyLabelOf(board), partId(board.id, 'main')]);
 }
 
 function printedCallout(plan: Plan, { callout, target, blank }: ViewRequest): Callout | undefined {
@@ -71,7 +75,7 @@ function viewAndClarity(plan: Plan, request: ViewRequest): { view: PlanView; cle
     ? { ...printed, clear: true }
     : aimCallout(scene, { target, blank });
   const marks = calloutMarks({ number, target, blank, ...placed }, scene.own);
-  const essentials = [...marks.map(mark => mark.box), ...mainBreakerBoxes(plan, target)];
+  const essentials = [...marks.map(mark => mark.box), ...intakeBoxes(plan, target)];
   const cropWith = (boxes: Region[]) => cropRound(plan, [...essentials, ...boxes]);
   const crops = {
     sheet: () => sheetOf(plan),
