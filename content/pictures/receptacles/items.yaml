@@ -38,7 +38,7 @@ items:
     use: 接地ピンのないプラグを 1 本だけ差し，機器の接地線をねじで留めるのに用いる。
     look: 平行な穴 2 本の差込口が一つと，ふたの中の金色のねじ
     clue: 差込口は一つで，ふたの中にねじ（接地端子）がある。かまぼこ形の穴はない。
-    lookAlikes: [pic_receptacle_eet, pic_receptacle_e, pic_receptacle_et_double, pic_receptacle_e_double]
+    lookAlikes: [pic_receptacle_e, pic_receptacle_et_double, pic_receptacle_e_double, pic_receptacle_15a_250v_e]
 
   - id: pic_receptacle_et_double
     name: 接地端子付コンセント（2口）
@@ -46,7 +46,7 @@ items:
     use: 接地ピンのないプラグを 2 本差し，機器の接地線をねじで留めるのに用いる。
     look: 平行な穴 2 本の差込口が二つと，ふたの中の金色のねじ
     clue: 差込口は二つで，ふたの中にねじ（接地端子）がある。かまぼこ形の穴はない。
-    lookAlikes: [pic_receptacle_eet_double, pic_receptacle_e_double, pic_receptacle_eet, pic_receptacle_e]
+    lookAlikes: [pic_receptacle_e_double, pic_receptacle_eet, pic_receptacle_e]
 
   - id: pic_receptacle_eet
     name: 接地極付接地端子付コンセント（1口）
@@ -81,7 +81,7 @@ items:
     lookAlikes: [pic_receptacle_20a_250v_e, pic_receptacle_15a_250v_e, pic_receptacle_three_phase_e, pic_receptacle_eet]
 
   - id: pic_receptacle_15a_250v_e
-    name: 接地極付コンセント（15 A 250 V）
+    name: 接地極付コンセント（単相 15 A 250 V）
     aliases: [せっちきょくつきこんせんと, 単相200Vコンセント]
     use: 単相 200 V の機器のうち，15 A 以下のものだけをつなぐのに用いる。
     look: まっすぐな穴 2 本が一直線に並び，その脇にかまぼこ形の穴
@@ -89,7 +89,7 @@ items:
     lookAlikes: [pic_receptacle_20a_250v_e, pic_receptacle_20a_125v_e, pic_receptacle_e, pic_receptacle_three_phase_e]
 
   - id: pic_receptacle_20a_250v_e
-    name: 接地極付コンセント（20 A 250 V）
+    name: 接地極付コンセント（単相 20 A 250 V）
     aliases: [せっちきょくつきこんせんと, 単相200Vコンセント, エアコン用コンセント]
     use: 単相 200 V・20 A のエアコンなどをつなぐのに用いる。
     look: 一直線に並ぶ穴 2 本の片方が L 字形で，その脇にかまぼこ形の穴

@@ -37,7 +37,7 @@ items:
   - id: sym_heater
     name: 電熱器
     aliases: [でんねつき, ヒータ, 電気温水器]
-    use: 電気温水器など，電気で熱を出す機器を表す。
+    use: 電気温水器などのように，電気で熱を出す。
     look: 円の中に H の文字
     clue: 円の中の H は Heater。
     lookAlikes: [sym_motor, sym_transformer, sym_mercury_lamp, sym_switch_locator_lamp]

@@ -3,7 +3,7 @@ items:
   - id: sym_light
     name: 白熱灯（一般用照明）
     aliases: [はくねつとう, いっぱんようしょうめい, 電灯]
-    use: 形を特に指定しない，ふつうの電灯を表す。
+    use: 器具の形を特に指定しない，一般の照明に用いる。
     look: 中に何もない大きな円
     clue: ただの円。中の文字や線で，器具の種類を区別する。
     lookAlikes: [sym_fan, sym_vvf_box, sym_exit_sign, sym_receptacle_ceiling]
@@ -65,7 +65,7 @@ items:
   - id: sym_ceiling_rose_square
     name: 引掛シーリング（角形）
     aliases: [ひっかけしーりんぐ, かくがた]
-    use: 照明器具を引っ掛けてつなぐ，天井の四角い受け口を表す。
+    use: 天井に付けた四角い受け口に，照明器具を引っ掛けてつなぐ。
     look: 長方形の中に，向かい合う二つの弧
     clue: ( ) が引掛の穴。外形が長方形なら角形。
     lookAlikes: [sym_ceiling_rose_round, sym_ceiling_light, sym_downlight, sym_pendant, sym_ceiling_fan]
@@ -74,7 +74,7 @@ items:
   - id: sym_ceiling_rose_round
     name: 引掛シーリング（丸形）
     aliases: [ひっかけしーりんぐ, まるがた]
-    use: 照明器具を引っ掛けてつなぐ，天井の丸い受け口を表す。
+    use: 天井に付けた丸い受け口に，照明器具を引っ掛けてつなぐ。
     look: 円の中に，向かい合う二つの弧
     clue: ( ) が引掛の穴。外形が円なら丸形。
     lookAlikes: [sym_ceiling_rose_square, sym_ceiling_light, sym_pendant, sym_receptacle_ceiling]

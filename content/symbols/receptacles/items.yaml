@@ -41,7 +41,7 @@ items:
     use: 接地の刃のあるプラグを受けて，機器を接地する。
     look: 片側が黒く平行線のある円の横に，E の文字
     clue: E は接地（Earth）。プラグの接地の刃が入る穴がある。
-    lookAlikes: [sym_receptacle_et, sym_receptacle_eet, sym_receptacle_el, sym_receptacle_lk]
+    lookAlikes: [sym_receptacle_et, sym_receptacle_el, sym_receptacle_lk, sym_receptacle_t]
     objects: [pic_receptacle_e]
 
   - id: sym_receptacle_et
@@ -50,7 +50,7 @@ items:
     use: 洗濯機などの接地線を，端子に留められるようにする。
     look: 片側が黒く平行線のある円の横に，ET の文字
     clue: ET は接地端子（Earth Terminal）。
-    lookAlikes: [sym_receptacle_e, sym_receptacle_eet, sym_receptacle_el, sym_receptacle_t]
+    lookAlikes: [sym_receptacle_e, sym_receptacle_el, sym_receptacle_t, sym_receptacle_lk]
     objects: [pic_receptacle_et]
 
   - id: sym_receptacle_eet
@@ -59,7 +59,7 @@ items:
     use: 接地の刃のあるプラグも，機器の接地線も受ける。
     look: 片側が黒く平行線のある円の横に，EET の文字
     clue: E と ET を続けて書く。両方を備える。
-    lookAlikes: [sym_receptacle_el, sym_receptacle_t, sym_receptacle_lk, sym_receptacle_wp]
+    lookAlikes: [sym_receptacle_el, sym_receptacle_t, sym_receptacle_lk]
     objects: [pic_receptacle_eet]
 
   - id: sym_receptacle_el
@@ -77,7 +77,7 @@ items:
     use: ふつうのプラグを差して回すと，抜けにくくなる。
     look: 片側が黒く平行線のある円の横に，LK の文字
     clue: LK は Lock。専用のプラグは要らない。
-    lookAlikes: [sym_receptacle_t, sym_receptacle_el, sym_receptacle_wp, sym_receptacle_et]
+    lookAlikes: [sym_receptacle_t, sym_receptacle_el, sym_receptacle_et, sym_receptacle_e]
     objects: [pic_receptacle_locking]
 
   - id: sym_receptacle_t

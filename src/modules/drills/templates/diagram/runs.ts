@@ -167,7 +167,7 @@ export const conduitSize = ofRuns((spot, run) => {
           stem: `部分の ${printed} が表す管の太さと種類は。`,
           ...crossed(
             diameter,
-            { right: entry.name, wrong: name, slip: `${name}の図記号は，${look}。` },
+            { right: entry.name, wrong: name, slip: `${name}の記号は，${look}。` },
             entry.clue,
             (side, kind) => `${side}が約 ${size} mm の${kind}`,
           ),

@@ -2,7 +2,7 @@ import type { Item, Option } from '../../../course';
 import { distance } from '../../../drawing/circuit/geometry';
 import { placeOf, symbolsOf, targetsOf } from '../../../plan';
 import type { Target } from '../../../plan';
-import { pictured } from '../../items';
+import { notationOf, pictured } from '../../items';
 import { signOf, symbolTeaching } from './families';
 import type { Shown, SymbolReader } from './families';
 import type { Mix, Spot } from './onPlan';
@@ -14,10 +14,10 @@ export function rivalsOf({ plan, target, item }: Spot, entry: Item): Item[] {
 }
 
 export const nameChoices = (spot: Spot, entry: Item, mix: Mix) => ({
-  key: { text: entry.name, reason: `矢印の先の図記号と一致する。${entry.clue}` },
-  wrong: mix(rivalsOf(spot, entry)).map(({ name, look }): Option => ({
-    text: name,
-    reason: `その図記号は，${look}。`,
+  key: { text: entry.name, reason: `矢印の先の${notationOf(entry)}と一致する。${entry.clue}` },
+  wrong: mix(rivalsOf(spot, entry)).map((rival): Option => ({
+    text: rival.name,
+    reason: `その${notationOf(rival)}は，${rival.look}。`,
   })),
 });
 
