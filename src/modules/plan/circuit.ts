@@ -1,7 +1,17 @@
 import { familyOf } from '../drawing/symbols';
 import type { Family, Kind } from '../drawing/symbols';
 import type { Circuit, DeviceType, Run as WiredRun } from '../wiring';
-import { branchOf, deviceOf, devicesOn, feedOf, isA, placeOf, runsAbove, runsOn } from './network';
+import {
+  branchOf,
+  deviceOf,
+  devicesAt,
+  devicesOn,
+  feedOf,
+  isA,
+  placeOf,
+  runsAbove,
+  runsOn,
+} from './network';
 import { USUAL_WIRE } from './runs';
 import { lineOf, supplyAt } from './supply';
 import { targetOf } from './targets';
@@ -17,6 +27,20 @@ const NAMES: Partial<Record<Kind | Family, string>> = {
   breaker: '遮断器',
   switchgear: '開閉器',
 };
+
+/** A light is named by its own switch, which is why it takes the live wire and no return. */
+const SELF_SWITCHED: Partial<Record<Kind, string>> = {
+  switch_pull: 'プルスイッチ付の電灯',
+  photo_switch: '自動点滅器付の電灯',
+  switch_motion: '人感センサ付の電灯',
+};
+
+function nameOf(plan: Plan, device: Device): string | undefined {
+  if (!isA(device, 'light')) return NAMES[device.kind] ?? NAMES[familyOf(device.kind)];
+  return devicesAt(plan, placeOf(device))
+    .map(({ kind }) => SELF_SWITCHED[kind])
+    .find(Boolean);
+}
 
 const PILOTS = { always: 'pilotAlways', whenOn: 'pilotWhenOn', whenOff: 'pilotWhenOff' } as const;
 
@@ -72,8 +96,8 @@ export function circuitOf(plan: Plan, letter: string): Circuit {
         return { from, to, size: run.size ?? USUAL_WIRE.size, cable: run.wire };
       }),
     devices: wired.flatMap(device => {
-      const { kind, group } = device;
-      const [type, name] = [typeOf(device), NAMES[kind] ?? NAMES[familyOf(kind)]];
+      const { group } = device;
+      const [type, name] = [typeOf(device), nameOf(plan, device)];
       const given = { ...(group && { group }), ...(name && { name }) };
       const earth = hasEarthCore(plan, device) && { earthWire: true };
       return type ? { at: placeOf(device), type, ...given, ...earth } : [];

@@ -49,8 +49,8 @@ function nameOf(member: Member): string {
 
 function wrapped(name: string): string[] {
   if (labelWidth(name, TEXT_SIZE) <= NAME_WIDTH) return [name];
-  const count = name.indexOf('×');
-  const at = count > 0 && count <= 6 ? count : Math.ceil(name.length / 2);
+  const seam = name.search(/[×付]/);
+  const at = seam > 0 && seam <= 6 ? seam : Math.ceil(name.length / 2);
   return [name.slice(0, at), name.slice(at)];
 }
 

@@ -12,7 +12,7 @@ import { roomAt } from './sheet';
 import { oddOneAmong } from './choices';
 
 const SOURCE = '電技解釈 第149条';
-const ORDINARY = '\nただし，電動機だけに至る分岐回路の特例は用いないものとする。';
+const ORDINARY = 'で，電動機だけに至る分岐回路の特例は用いないもの';
 
 const ofBranchBreakers =
   (read: (plan: Plan, branch: Branch) => Asking[]): Reader =>
@@ -33,9 +33,10 @@ function limitOn(plan: Plan, { letter }: Branch) {
     rule => !rule.fuse && rule.leastReceptacleA <= PLAIN_OUTLET_AMPS,
   );
   const mostA = Math.max(...lawful.map(({ ratingA }) => ratingA));
+  const feedsMachine = devices.some(device => isA(device, 'machine'));
   return {
     mostA,
-    proviso: devices.some(device => isA(device, 'machine')) ? ORDINARY : '',
+    proviso: `\nただし，この回路につながる器具は平面図のとおり${feedsMachine ? ORDINARY : ''}とする。`,
     found: `回路 ${letter} は，${roomAt(plan, plain.at)}のコンセントに至る。電流の傍記がないので，定格は ${PLAIN_OUTLET_AMPS} A である。`,
     verdict: `${PLAIN_OUTLET_AMPS} A のコンセントをつなげる配線用遮断器は，${mostA} A までである。`,
   };

@@ -6,7 +6,17 @@ import {
   mostEarthOhms,
   QUICK_TRIP_EARTHING,
 } from '../../../electrical';
-import { deviceOf, devicesOn, feedOf, isA, partId, supplyAt, tripsOnLeakage } from '../../../plan';
+import {
+  branchOf,
+  deviceOf,
+  devicesOn,
+  feedOf,
+  isA,
+  letterOf,
+  partId,
+  supplyAt,
+  tripsOnLeakage,
+} from '../../../plan';
 import type { Board, Device, Plan, SupplyPoint } from '../../../plan';
 import { numericOptions } from '../../numeric';
 import { crossed } from '../equipment/crossed';
@@ -16,7 +26,6 @@ import { supplyName } from './sheet';
 
 /** Of every leakage breaker, by the notes of every plan. */
 const TRIP_SECONDS = 0.1;
-const PROVISO = '\nただし，引込線より電源側に，地絡を遮断する装置はないものとする。';
 
 const { C, D } = EARTHING_CLASSES;
 const { withinSeconds, mostOhms: easedOhms } = QUICK_TRIP_EARTHING;
@@ -105,6 +114,20 @@ function limitsAt(point: SupplyPoint) {
   };
 }
 
+/** A board, then each one that feeds it. */
+function boardsFrom(plan: Plan, board: Board): Board[] {
+  const feeder = letterOf(plan, board.id);
+  return [board, ...(feeder ? boardsFrom(plan, branchOf(plan, feeder).board) : [])];
+}
+
+/** Names the diagrams to read, unless the crop shows the only breaker that counts. */
+function provisoAt({ plan, target }: Spot, { board }: SupplyPoint): string {
+  const titles = boardsFrom(plan, board).map(({ title }) => `「${title}」`);
+  const inSight = target.type !== 'device' && titles.length === 1;
+  const pointer = inSight ? '' : `電源側の遮断器は${titles.join('と')}のとおりで，`;
+  return `\nただし，${pointer}引込線より電源側に，地絡を遮断する装置はないものとする。`;
+}
+
 const ofEarths =
   (form: (limits: ReturnType<typeof limitsAt>, mix: Mix) => Omit<Posed, 'working'>): Reader =>
   spot => {
@@ -115,13 +138,16 @@ const ofEarths =
       {
         asks: 'limits',
         about: `${limits.resistance.right}`,
-        pose: mix => ({ ...form(limits, mix), ...limits.teaching() }),
+        pose(mix) {
+          const posed = form(limits, mix);
+          return { ...posed, stem: posed.stem + provisoAt(spot, point), ...limits.teaching() };
+        },
       },
     ];
   };
 
 export const earthResistance = ofEarths(({ resistance, verdict }) => ({
-  stem: `箇所の接地工事で，接地抵抗値の上限［Ω］は。${PROVISO}`,
+  stem: '箇所の接地工事で，接地抵抗値の上限［Ω］は。',
   ...numericOptions(
     [resistance.right, verdict],
     [
@@ -133,7 +159,7 @@ export const earthResistance = ofEarths(({ resistance, verdict }) => ({
 }));
 
 export const earthClass = ofEarths(({ name, resistance, verdict }, mix) => ({
-  stem: `箇所に施す接地工事の種類と，接地抵抗値の上限の組合せは。${PROVISO}`,
+  stem: '箇所に施す接地工事の種類と，接地抵抗値の上限の組合せは。',
   key: { text: `${name}，${resistance.right} Ω`, reason: verdict },
   wrong: mix([
     {
@@ -152,7 +178,7 @@ export const earthWire = ofEarths(({ resistance, verdict }) => {
   const right = LEAST_EARTH_WIRE.fixedMm;
   const wire = { right, wrong: '2.0', slip: `接地線は，直径 ${right} mm あれば足りる。` };
   return {
-    stem: `箇所の接地工事で，接地線（軟銅線）の直径の下限と，接地抵抗値の上限の組合せは。${PROVISO}`,
+    stem: '箇所の接地工事で，接地線（軟銅線）の直径の下限と，接地抵抗値の上限の組合せは。',
     ...crossed(
       wire,
       resistance,

@@ -92,7 +92,7 @@ function judged(work: (typeof WORKS)[number], timber: boolean) {
   const allowedOn = (wood: boolean) =>
     isAllowedForServiceRun(work.method, { ...work, timber: wood, exposure: 'exposed' });
   const limit = allowedOn(false)
-    ? 'ので木造には使えず，それ以外の建物には施設できる'
+    ? 'ので木造の屋側には使えず，木造以外の建物なら施設できる'
     : 'は，どの構造の建物でも，この部分には使えない';
   return {
     text: work.text,

@@ -112,6 +112,7 @@ function askDerated(asked: string, size: ConductorSize, wires: number): Draft {
     ],
     remember: '係数は問題に書かれるが，もとの許容電流は書かれない。太さごとの値を表で暗記する。',
     ...baseTable(size),
+    source: SOURCES.derated,
   };
 }
 

@@ -73,9 +73,10 @@ const pickCircuit = defineTemplate({
       };
     };
     const { name, when } = MODES[mode];
-    const wish = byName ? `${name}となる` : ` ${when}点灯する`;
+    const lamp = 'パイロットランプ PL が';
+    const wish = byName ? `${lamp}${name}となる` : `${when}${lamp}点灯する`;
     return {
-      stem: `単相 100 V の${load}をスイッチ S で正常に入り切りでき，かつ，パイロットランプ PL が${wish}回路として，正しいものは。\n${PROVISO}`,
+      stem: `単相 100 V の${load}をスイッチ S で正常に入り切りでき，かつ，${wish}回路として，正しいものは。\n${PROVISO}`,
       key: option(right),
       wrong: PILOT_HOOKUPS.filter(hookup => hookup !== right).map(option),
       ...teaching({ hookup: right, load, layout }),

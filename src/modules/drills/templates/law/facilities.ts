@@ -37,7 +37,7 @@ function classedPlant({ plant: kind, kw }: v.InferOutput<typeof plant>) {
   return {
     found,
     about: kind,
-    text: `出力 ${kw} kW の${name}${PARTICULARS[kind] ?? ''}`,
+    text: `低圧で受電する構内の，出力 ${kw} kW の${name}${PARTICULARS[kind] ?? ''}`,
     reason: `${outputRangeOf(kind, found)}の${name}は，${FACILITY_CLASSES[found]}電気工作物である。`,
   };
 }
@@ -76,7 +76,7 @@ export const facilityTemplates = bothForms({
     lead: `次の設備のうち，「電気事業法」の${FACILITY_CLASSES[wanted]}電気工作物に`,
     words: ['**該当する**', '該当しない'],
     proviso:
-      '発電設備は 600 V 以下で，低圧で受電する別々の構内に一つずつ設けるものとする。また，どの構内も爆発や引火の危険はなく，構外とは受電用の電線路だけでつながるものとする。',
+      '各設備は別々の構内にあり，発電設備は示したもの（600 V 以下）だけとする。また，どの構内も爆発や引火の危険はなく，構外とは受電用の電線路だけでつながるものとする。',
     point: '受電の電圧と，発電設備の種類と出力で区分が決まる。',
     working: [
       '高圧で受電する設備は，常に自家用である。',

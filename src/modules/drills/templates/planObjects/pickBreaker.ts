@@ -1,7 +1,8 @@
-import { SUPPLY_SYSTEMS, supplyAt } from '../../../plan';
+import { isFeeder, SUPPLY_SYSTEMS, supplyAt } from '../../../plan';
 import type { Supply } from '../../../plan';
+import { SOURCES } from '../distribution/sources';
 import type { Spot } from './forms';
-import { pickTemplate } from './picks';
+import { pickTemplate, SYMBOL_SOURCE } from './picks';
 
 /** What a pictured breaker's label says. */
 interface Plate {
@@ -62,10 +63,12 @@ function explain(picture: string, { plan, target, mark }: Spot) {
   const letters = PLATES[picture]?.letters;
   if (!letters || letters === 'motor') return {};
   const { symbol, name, sign } = LETTERS[letters];
-  const { supply } = supplyAt(plan, target.id);
+  const { supply, branch } = supplyAt(plan, target.id);
+  const guardsBranch = branch && !isFeeder(plan, branch.letter);
   return {
     point: `${mark}は，${SUPPLY_SYSTEMS[supply].name} の回路に使う，${name}である。`,
     working: [`種類：${symbol} は${name}。実物には，${sign}。`, `極と素子：${NEEDS[supply]}`],
+    ...(guardsBranch && { source: `${SYMBOL_SOURCE}，${SOURCES.branch}` }),
   };
 }
 

@@ -20,7 +20,7 @@ interface Picking {
   /** Why a picture is wrong, where its own symbol does not say. */
   objection?(other: string, picture: string): string | undefined;
   /** What replaces parts of the usual explanation. */
-  explain?(picture: string, spot: Spot): Partial<Pick<Draft, 'point' | 'working'>>;
+  explain?(picture: string, spot: Spot): Partial<Pick<Draft, 'point' | 'working' | 'source'>>;
 }
 
 const symbolAt = ({ plan, target, item }: Spot) => item(first(symbolsOf(plan, target.id)));
@@ -68,9 +68,9 @@ export function pickTemplate({ skill, families, asking, remember, objection, exp
           askFit: `${mark}で示す${asking(picture, spot)}`,
           teach: () => ({
             ...symbolTeaching(picture, spot),
-            ...explain?.(picture, spot),
             remember,
             source: SYMBOL_SOURCE,
+            ...explain?.(picture, spot),
           }),
         },
       };

@@ -109,7 +109,7 @@ const pairSurvey = (shown: typeof captioned) =>
     return {
       candidates,
       askMisfit:
-        '材料や工具を二つずつ示す。この配線図の工事では，組み合わせて使用されることのないものは。',
+        '材料や工具を二つずつ示す。この配線図の工事で，組み合わせて使用されることのないものは。',
       teach: key => ({
         point: '二つが互いに合い，しかもこの配線図で使うものかを確かめる。',
         working: [...looksOf(key), key.reason],

@@ -13,14 +13,15 @@ const source = 'ジュールの法則';
 /** The times, in minutes, that candidates take the given one for. */
 function misreadTimes(minutes: number): Outcome[] {
   const [hours, rest] = [Math.floor(minutes / 60), minutes % 60];
-  if (!rest) return [[60, '使用した時間を考えず，1 時間として計算している。']];
+  const ignored: Outcome = [60, '使用した時間を考えず，1 時間として計算している。'];
+  if (!rest) return [ignored];
   const decimal = hours + rest / 100;
   const misread: Outcome[] = [
     [60 * decimal, say`${duration(minutes)}を ${decimal} 時間として計算している。`],
     [60 * hours, `端数の ${rest} 分を入れていない。`],
-    [60 * (hours + 1), `時間を ${hours + 1} 時間に切り上げて計算している。`],
     [rest, `${rest} 分だけで計算し，${hours} 時間を入れていない。`],
-    [100 * hours + rest, '1 時間を 100 分として計算している。'],
+    [100 * hours + rest, `${duration(minutes)}を ${100 * hours + rest} 分と読み違えている。`],
+    ignored,
   ];
   return misread.filter(([wrong]) => wrong > 0);
 }
@@ -102,6 +103,7 @@ const energy = defineTemplate({
             (answer * wrong) / minutes,
             why,
           ]),
+          isHeat && [(watts * minutes) / 60, '電力量［W・h］を求めたまま，kJ に直していない。'],
           isHeat && [
             (watts * WATER_SPECIFIC_HEAT * minutes) / 60,
             say`水の比熱の数値と混同し，1 kW・h を ${1000 * WATER_SPECIFIC_HEAT} kJ としている。`,
