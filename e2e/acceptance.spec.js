@@ -136,8 +136,8 @@ test.describe(() => {
     await app.tap('figure');
     await app.expectDrawn('zoomed');
     await app.tap('back', choiceOf(paper(2)[30], true));
-    await expect(app.find('verdict')).toHaveText('Correct');
-    await app.tap('sheet-handle', 'open-note');
+    await expect(app.find('verdict')).toHaveText('○ Correct');
+    await app.readOn('open-note');
     await expect(app.find('note')).toBeVisible();
   });
 });

@@ -40,6 +40,7 @@ test('a timed sitting keeps changed marks and flags through a kill, and warns of
   await app.tap('continue-2', 'overview');
   await expect(app.find('cell-1')).toHaveAccessibleName(`Question 1, ${first.correct}`);
   await expect(app.find('cell-2')).toHaveAccessibleName('Question 2, blank, flagged');
+  await app.doubleTap('cell-38');
   await app.tap('hand-in');
   await expect(app.page.getByText('48 questions blank')).toBeVisible();
   await app.tap('dialog-confirm');

@@ -71,6 +71,7 @@ test('a full disk shows the toast, the exam goes on, and all is saved once there
   await app.open();
   await app.startExam();
   await app.answer(questions.slice(0, 2));
+  app.allowErrors(/No space/);
   await setDiskFull(true);
   await app.answer(questions.slice(2, 5), () => false);
   await expect(app.find('toast')).toContainText('progress could not be saved');
@@ -186,7 +187,8 @@ test('a crash in one screen leaves a way back to Home', async ({ app }) => {
   app.allowErrors(/The course will not load/);
   await app.open('crash');
   await app.startExam();
-  await app.tap('choice-0', 'sheet-handle', 'open-note');
+  await app.tap('choice-0');
+  await app.readOn('open-note');
   await expect(app.find('crashed')).toBeVisible();
   await app.tap('home');
   await expect(app.find('exam-card-1')).toContainText('1/50');

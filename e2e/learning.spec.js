@@ -12,7 +12,7 @@ test('a drill resumes as it was shown, ends on its mistakes, and leaves the exam
   async function guess(count) {
     for (let at = 0; at < count; at++) {
       await app.tap('choice-0');
-      if ((await app.find('verdict').innerText()) === 'Wrong') mistakes++;
+      if ((await app.find('verdict').innerText()) === '× Wrong') mistakes++;
       await app.tap('next');
     }
   }
@@ -43,16 +43,8 @@ test('a drill resumes as it was shown, ends on its mistakes, and leaves the exam
 
 test('a note and a similar question open over an exam without disturbing it', async ({ app }) => {
   await app.startExam();
-  await app.tap(
-    choiceOf(paper(1)[0], true),
-    'unsure',
-    'sheet-handle',
-    'open-note',
-    'start-drill',
-    'choice-0',
-    'quit',
-    'back',
-  );
+  await app.tap(choiceOf(paper(1)[0], true), 'unsure');
+  await app.readOn('open-note', 'start-drill', 'choice-0', 'quit', 'back');
   await app.tap('try-similar');
   await expect(app.find('progress')).toHaveText('1 / 1');
   await app.tap('choice-0', 'next');
@@ -74,7 +66,7 @@ test('search finds notes and pictures, a question only once it is met, and says 
   await type('ごうせいていこう');
   await expect(app.find(/^question-row-/)).toHaveText([/Exam 1 · Q1$/]);
   await type('<b>%_');
-  await expect(app.find('empty-state')).toContainText('Nothing matches “<b>%_”');
+  await expect(app.find('empty-state')).toContainText('Nothing matches "<b>%_"');
 });
 
 test('自分で描く names a wrong and a missing wire, and the finished circuit lights its lamp', async ({

@@ -13,12 +13,12 @@ for (const examNo of [1, 2, 3]) {
       if (question.stemImage) await app.expectDrawn('figure');
       if (question.choices[3].image) await app.expectDrawn('choice-3');
       await app.tap(choiceOf(question, isRight));
-      await expect(app.find('verdict')).toHaveText(isRight ? 'Correct' : 'Wrong');
+      await expect(app.find('verdict')).toHaveText(isRight ? '○ Correct' : '× Wrong');
       await expect(app.find('explanation')).toContainText('Remember');
       await expect(app.find('stage')).not.toContainText(/[{}]|\*\*/);
       if (question.explanationImage) await app.expectDrawn('explanation');
       if (question.wiring) {
-        await app.tap('sheet-handle', 'open-steps', 'next', 'previous');
+        await app.readOn('open-steps', 'next', 'previous');
         await expect(app.find('step')).toHaveText(/Step 1 of [3-6]/);
         await app.tap('back');
       }
@@ -90,7 +90,7 @@ test.describe('in an exam', () => {
     await expect(app.find('last-answer')).toHaveText('Not answered');
     await expect(app.find('explanation')).toHaveCount(0);
     await app.tap('reveal', 'try-again', choiceOf(first, false), 'next');
-    await expect(app.find('last-answer')).toHaveText(/Last answer: .Wrong/);
+    await expect(app.find('last-answer')).toHaveText(/Last answer: .× Wrong/);
 
     await app.tap('back', 'practise-all', choiceOf(first, true), 'next');
     await expect(app.find('summary')).toHaveText('1 of 1 correct');

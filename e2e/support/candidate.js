@@ -37,6 +37,15 @@ export function candidateOn(page) {
         await tap(choiceOf(question, isRight(at)), 'next');
     },
 
+    /** Raises the sheet, unless the explanation is in the page, then taps what is in it. */
+    async readOn(...ids) {
+      await find('explanation').waitFor();
+      await expect(find('sheet-handle').and(page.locator(':disabled'))).toHaveCount(0);
+      if (await find('sheet-handle').count()) await tap('sheet-handle');
+      await expect(find('sheet-handle').and(page.locator('[aria-expanded=false]'))).toHaveCount(0);
+      await tap(...ids);
+    },
+
     /** Two taps on one spot, whatever has come to lie there by the second. */
     async doubleTap(id) {
       const { x, y } = await centreOf(id);
@@ -56,6 +65,8 @@ export function candidateOn(page) {
         }));
       await touch('touchStart', along(0));
       for (let step = 1; step <= steps; step++) await touch('touchMove', along(step / steps));
+      // Resting before lifting starts no fling, which would swallow the next tap.
+      await page.waitForTimeout(150);
       await touch('touchEnd', []);
       await session.detach();
     },

@@ -42,6 +42,7 @@ export function layoutFaults({ top = 0, bottom = 0, left = 0, right = 0 }) {
     if (!isWhole(control.parentElement, box)) faults.push(`out of reach: ${nameOf(control)}`);
   }
 
+  const inBars = [];
   const texts = document.createTreeWalker(scope, NodeFilter.SHOW_TEXT);
   for (let text = texts.nextNode(); text; text = texts.nextNode()) {
     const element = text.parentElement;
@@ -51,8 +52,17 @@ export function layoutFaults({ top = 0, bottom = 0, left = 0, right = 0 }) {
     const range = document.createRange();
     range.setStart(text, 0);
     range.setEnd(text, text.data.trimEnd().length);
-    if (!isWhole(element, range.getBoundingClientRect()))
-      faults.push(`cut off: ${nameOf(element)}`);
+    const box = range.getBoundingClientRect();
+    if (!isWhole(element, box)) faults.push(`cut off: ${nameOf(element)}`);
+
+    if (!element.closest('header, nav')) continue;
+    const meets = other =>
+      box.left < other.right - SLACK &&
+      other.left < box.right - SLACK &&
+      box.top < other.bottom &&
+      other.top < box.bottom;
+    if (inBars.some(meets)) faults.push(`overlaps: ${nameOf(element)}`);
+    inBars.push(box);
   }
   return faults;
 }

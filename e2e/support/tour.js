@@ -8,12 +8,6 @@ export async function drawByHints({ find, tap }) {
   }
 }
 
-/** Opens the sheet fully, where the explanation is in one. */
-export async function raiseSheet({ find, tap }) {
-  await find('explanation').waitFor();
-  if (await find('sheet-handle').count()) await tap('sheet-handle');
-}
-
 /** Walks through every screen in its empty and full states, calling `look` with each one's name. */
 export async function tour(app, look) {
   const { find, tap } = app;
@@ -45,7 +39,7 @@ export async function tour(app, look) {
   await visit('question', 'start-new');
   await visit('figure', 'figure');
   await visit('wrong answer', 'back', 'bookmark', choiceOf(first, false));
-  await raiseSheet(app);
+  await app.readOn();
   await look('explanation');
   await visit('right answer', 'next', choiceOf(second, true));
   await visit('question detail', 'quit', 'tab-review', `question-row-${first.id}`);
@@ -80,7 +74,7 @@ export async function tour(app, look) {
   await drawByHints(app);
   await look('drawing, finished');
   await tap('back', 'train-5', 'choice-0');
-  await raiseSheet(app);
+  await app.readOn();
   await visit('wiring steps', 'open-steps', 'next');
 
   await visit('home', 'back', 'quit', 'back', 'back');

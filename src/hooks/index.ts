@@ -4,6 +4,7 @@ export * from './useGo';
 export * from './useKeys';
 export * from './useLearner';
 export * from './useLoaded';
+export * from './useMadeRun';
 export * from './useNote';
 export * from './useProgress';
 export * from './useQuestionList';

@@ -1,14 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import type { NativeStackNavigationProp } from '@react-navigation/native-stack';
 import { useMemo } from 'react';
-import { useErrorBoundary } from 'react-error-boundary';
 import { useServices } from '../context';
-import type { PlanView, Question } from '../modules/bank';
-import { seedFrom } from '../modules/clock';
+import type { PlanView } from '../modules/bank';
 import type { Figure } from '../modules/course';
 import { finishIfExhausted, startRun } from '../modules/exam';
-import type { RunKind, RunRequest } from '../modules/exam';
-import { createRandom } from '../modules/random';
+import type { RunRequest } from '../modules/exam';
 import { isPaper } from '../modules/records';
 import type { Session } from '../modules/records';
 import type { StackRoutes, TabRoutes } from '../navigation/routes';
@@ -24,8 +21,7 @@ function screenFor(session: Session) {
 /** The ways out of a screen that many screens share. The object never changes. */
 export function useGo() {
   const navigation = useNavigation<NativeStackNavigationProp<StackRoutes>>();
-  const { bank, records, clock, teaching } = useServices();
-  const { showBoundary } = useErrorBoundary();
+  const { bank, records } = useServices();
 
   return useMemo(() => {
     function toRun(session: Session, how: How = 'push') {
@@ -68,24 +64,6 @@ export function useGo() {
       toItem: (id: string) => navigation.push('BookEntry', { id }),
       toRun,
       start,
-      /** Starts a run on questions that the course makes; `like` asks for one similar to it. */
-      startMade: (kind: RunKind, { how, like }: { how?: How; like?: Question } = {}) =>
-        teaching
-          .load()
-          .then(course => {
-            const now = clock.now();
-            const random = createRandom(seedFrom(clock));
-            const { progress } = records.state.getState();
-            const questions = course.questionsFor(kind, {
-              progress,
-              bank: bank.questions,
-              now,
-              random,
-              like,
-            });
-            start({ ...kind, questions, isTimed: kind.mode === 'trial' }, how);
-          })
-          .catch(showBoundary),
     };
-  }, [navigation, bank, records, clock, teaching, showBoundary]);
+  }, [navigation, bank, records]);
 }

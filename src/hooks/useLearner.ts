@@ -9,6 +9,8 @@ const CHECK_DAY_EVERY_MS = 30_000;
 
 /** What the coach needs to know, kept current across midnight and a return to the app. */
 export function useLearner() {
+  // React Compiler would keep yesterday's `clock.now()` for as long as progress stood still.
+  'use no memo';
   const { skills, clock } = useServices();
   const progress = useProgress(all => all);
   const [today, setToday] = useState(() => dayOf(clock.now()));

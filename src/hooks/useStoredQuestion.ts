@@ -11,6 +11,6 @@ export function useStoredQuestion(id: string): StoredQuestion | undefined {
   const read = useCallback(() => records.readGenerated([id]), [records, id]);
   const [stored] = useLoaded(inBank ? undefined : read) ?? [];
   const latest = useProgress(({ statuses, drillAnswers }) => statuses[id] ?? drillAnswers[id]);
-  const question = inBank ?? stored?.question;
+  const question = inBank ?? records.peekGenerated(id) ?? stored?.question;
   return question && { question, lastChosen: latest?.lastChosen ?? stored?.lastChosen };
 }

@@ -1,6 +1,6 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
-import { View } from 'react-native';
-import { Glyph, Tappable, Words } from '../components/atoms';
+import { Platform, View } from 'react-native';
+import { BarScale, Glyph, Tappable, Words } from '../components/atoms';
 import type { GlyphName } from '../components/atoms';
 import { useWording } from '../config';
 import { layout, radius, shadow, space, themedStyles, useTheme } from '../theme';
@@ -14,6 +14,8 @@ const TABS: { name: keyof TabRoutes; icon: GlyphName }[] = [
 ];
 
 const MARGIN = 14;
+/** iOS has no trait for a tab. */
+const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 
 /** It seems to float, but takes its own row, so it never covers the page. */
 export function PillTabBar({ state, navigation, insets }: BottomTabBarProps) {
@@ -35,7 +37,7 @@ export function PillTabBar({ state, navigation, insets }: BottomTabBarProps) {
             <Tappable
               key={name}
               testID={`tab-${name.toLowerCase()}`}
-              role="tab"
+              role={TAB_ROLE}
               aria-label={tabs[name]}
               aria-selected={isActive}
               onPress={() => navigation.navigate(name)}
@@ -43,9 +45,11 @@ export function PillTabBar({ state, navigation, insets }: BottomTabBarProps) {
             >
               <Glyph name={icon} size={20} colour={ink} />
               {isActive && (
-                <Words kind="cell" colour={ink} style={layout.shrink}>
-                  {tabs[name]}
-                </Words>
+                <BarScale>
+                  <Words kind="cell" colour={ink} style={layout.shrink}>
+                    {tabs[name]}
+                  </Words>
+                </BarScale>
               )}
             </Tappable>
           );

@@ -1,4 +1,4 @@
-import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { DefaultTheme, NavigationContainer, useIsFocused } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useMemo } from 'react';
 import type { ReactNode } from 'react';
@@ -38,10 +38,13 @@ const NO_SWIPE_BACK = { gestureEnabled: false };
 
 const bySession = ({ params }: { params: { sessionId: string } }) => params.sessionId;
 
+/** Up for a moment whenever a screen comes into view, on the way back too. */
+const ArrivalShield = () => useIsFocused() && <TapShield />;
+
 const screenLayout = ({ route, children }: { route: { name: string }; children: ReactNode }) => (
   <ScreenGuard>
     {children}
-    {route.name !== 'Tabs' && <TapShield />}
+    {route.name !== 'Tabs' && <ArrivalShield />}
   </ScreenGuard>
 );
 

@@ -3,8 +3,8 @@ import { COLUMN_WIDTH, space } from './measures';
 
 /** The few arrangements that most screens are made of. */
 export const layout = StyleSheet.create({
-  fill: { flex: 1 },
-  shrink: { flexShrink: 1 },
+  fill: { flex: 1, minWidth: 0 },
+  shrink: { flexShrink: 1, minWidth: 0 },
   centred: { alignItems: 'center', justifyContent: 'center' },
   row: { flexDirection: 'row', alignItems: 'center', gap: space.s },
   wideRow: { flexDirection: 'row', alignItems: 'center', gap: space.m },

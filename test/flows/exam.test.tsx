@@ -24,7 +24,7 @@ test('answering, a kill, resuming, reviewing and bookmarking', async () => {
   const app = await openApp();
   await app.tap('exam-card-1', 'start-new');
   await app.choose(paper[0], true);
-  expect(shown('verdict')).toHaveTextContent('Correct');
+  expect(shown('verdict')).toHaveTextContent('○ Correct');
   expect(shown('choice-0')).toBeDisabled();
   await app.tap('next', 'bookmark');
   await app.choose(paper[1], false);

@@ -50,6 +50,13 @@ test('damage that only a write meets is named too, not retried in silence', asyn
   expect(later.state().fault.kind).toBe('damaged');
 });
 
+test('so is damage that only a later read meets', async () => {
+  const { rig } = await usedFile();
+  rig.database.exec(`INSERT INTO GeneratedQuestion VALUES ('g/a/1', '{"stem":')`);
+  await expect(rig.records.readGenerated(['g/a/1'])).rejects.toThrow();
+  expect(rig.state().fault.kind).toBe('damaged');
+});
+
 test('starting afresh gives empty records that work', async () => {
   const { rig } = await usedFile();
   rig.database.exec(`UPDATE Session SET questionIds = 'not JSON'`);

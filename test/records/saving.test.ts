@@ -98,6 +98,18 @@ describe('a failed write', () => {
     expect(rig.rows('SELECT timesAnswered FROM QuestionStatus')).toEqual([[1]]);
   });
 
+  it('is saved with all that followed, though every commit of the retry lands and reports an error', async () => {
+    const next = rig.startExam();
+    await rig.clock.pass(0);
+    rig.trouble = (statement, run) =>
+      run().then(result => (statement === 'COMMIT' ? Promise.reject(new Error('I/O')) : result));
+    await rig.clock.pass(5000);
+    rig.trouble = noTrouble;
+    rig.answer(next, first);
+    await rig.clock.pass(0);
+    expect(rig.rows('SELECT timesAnswered FROM QuestionStatus')).toEqual([[2]]);
+  });
+
   it('is dropped by a reset, but for a bookmark that is to be kept', async () => {
     rig.start({ mode: 'drill', subject: 'ac-power', questions: [drill(1), drill(2)] });
     rig.records.perform(toggleBookmark(drill(1).id));

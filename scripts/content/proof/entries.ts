@@ -1,5 +1,5 @@
 import type { Question } from '../../../src/modules/bank';
-import { wordsOfNote } from '../../../src/modules/course';
+import { showsItem, wordsOfNote } from '../../../src/modules/course';
 import type { Item, Note } from '../../../src/modules/course';
 import { createRandom } from '../../../src/modules/random';
 import { plainText } from '../../../src/modules/text';
@@ -48,9 +48,7 @@ export function entriesOf(content: Content, { only, samples, seed }: Selection):
     })),
     ...taught,
     ...course.items.map((item): Entry => {
-      const skill =
-        course.lessons.find(({ items, note }) => [...items, ...note.items].includes(item.id))
-          ?.skill ?? '';
+      const skill = course.lessons.find(lesson => showsItem(lesson, item.id))?.skill ?? '';
       return { id: `book/${item.id}`, kind: 'note', skill, item };
     }),
   ].filter(({ id }) => wanted(id));

@@ -1,6 +1,7 @@
 export * from './ActionButton';
 export * from './AfterPaint';
 export * from './Artwork';
+export * from './BarScale';
 export * from './Card';
 export * from './Chip';
 export * from './Glyph';

@@ -31,7 +31,9 @@ export const ChoiceButton = memo(
     const label = LABELS[index] ?? choice.label;
     const name = isLocked ? choice.name : undefined;
     const graded = state === 'correct' || state === 'wrong' ? state : undefined;
-    const verdict = graded && <Verdict isCorrect={graded === 'correct'} small />;
+    const verdict = graded && (
+      <Verdict isCorrect={graded === 'correct'} small style={[styles.tab, styles[graded]]} />
+    );
     const control = {
       testID: `choice-${index}`,
       disabled: isLocked,
@@ -47,7 +49,7 @@ export const ChoiceButton = memo(
         <Tappable {...control} style={[styles.choice, styles.worded, styles[state]]}>
           <LabelBadge label={label} state={state} />
           <Prose text={text} kind="stem" fill />
-          {graded && <View style={[styles.tab, styles[graded]]}>{verdict}</View>}
+          {verdict}
         </Tappable>
       );
     }
@@ -62,7 +64,7 @@ export const ChoiceButton = memo(
           </View>
           {text !== '' && <Prose text={text} />}
           {name !== undefined && <Prose text={name} kind="caption" bold />}
-          {graded && <View style={[styles.tab, styles[graded]]}>{verdict}</View>}
+          {verdict}
         </Tappable>
         <View style={styles.enlarge}>
           <GlyphButton
@@ -99,7 +101,7 @@ const useStyles = themedStyles(({ surface, ink, mark }) => {
       paddingHorizontal: 6,
       borderRadius: radius.pill,
     },
-    half: { flexBasis: '40%', flexGrow: 1 },
+    half: { width: '40%', flexGrow: 1 },
     pictured: {
       flexGrow: 1,
       justifyContent: 'flex-start',

@@ -1,3 +1,4 @@
+import { useDeferredValue } from 'react';
 import { View } from 'react-native';
 import type { Item } from '../../modules/course';
 import { radius, space, themedStyles } from '../../theme';
@@ -8,12 +9,16 @@ interface Props {
   onOpen(id: string): void;
 }
 
+const FIRST_ITEMS = 4;
+
 /** Pictures or symbols with their names, two across. */
 export function ItemGrid({ items, onOpen }: Props) {
   const styles = useStyles();
+  // Those below the fold wait until the screen has been painted.
+  const drawn = useDeferredValue(Infinity, FIRST_ITEMS);
   return (
     <View style={styles.grid}>
-      {items.map(({ id, name }) => (
+      {items.slice(0, drawn).map(({ id, name }) => (
         <Tappable key={id} testID={`item-${id}`} onPress={() => onOpen(id)} style={styles.cell}>
           <View style={styles.picture}>
             <Artwork image={id} />

@@ -14,7 +14,9 @@ export const QuestionChips = memo(({ question }: { question: Question }) => {
       <Chip label={topics[question.topic]} tone="info" />
       <Chip
         label={
-          isBankQuestion(question) ? common.origin(question.examNo, question.number) : common.drill
+          isBankQuestion(question)
+            ? common.origin(question.examNo, question.number)
+            : common.fromDrill
         }
       />
     </View>

@@ -1,28 +1,20 @@
-import { StyleSheet, View } from 'react-native';
+import type { StyleProp, TextStyle } from 'react-native';
 import { useWording } from '../../config';
-import { space } from '../../theme';
-import { Glyph, Words } from '../atoms';
+import { Words } from '../atoms';
 
 interface Props {
   isCorrect: boolean;
   small?: boolean;
+  style?: StyleProp<TextStyle>;
   testID?: string;
 }
 
 /** A mark and a word as well as a colour. Japanese marking reads a tick as wrong, so it is ○. */
-export function Verdict({ isCorrect, small, testID }: Props) {
-  const { question } = useWording();
+export function Verdict({ isCorrect, small, ...rest }: Props) {
   const tone = isCorrect ? 'correct' : 'wrong';
   return (
-    <View testID={testID} style={styles.verdict}>
-      <Glyph name={isCorrect ? 'correct' : 'cross'} ink={tone} size={small ? 16 : 22} heavy />
-      <Words kind={small ? 'cell' : 'header'} ink={tone}>
-        {question[tone]}
-      </Words>
-    </View>
+    <Words {...rest} kind={small ? 'cell' : 'cardTitle'} ink={tone} centred>
+      {`${isCorrect ? '○' : '×'} ${useWording().question[tone]}`}
+    </Words>
   );
 }
-
-const styles = StyleSheet.create({
-  verdict: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
-});

@@ -35,7 +35,7 @@ export function TopBar({ title, isTab, onBack, leading, action, titleID }: TopBa
         )}
         {leading}
       </View>
-      <Words testID={titleID} kind="header" heading={1} centred style={layout.shrink}>
+      <Words testID={titleID} kind="header" heading={1} centred style={layout.fill}>
         {title}
       </Words>
       <View style={[styles.side, styles.end]}>{action}</View>
@@ -47,8 +47,6 @@ const styles = StyleSheet.create({
   bar: { minHeight: 56, paddingHorizontal: space.s, paddingVertical: space.xs },
   gutter: { paddingHorizontal: space.l },
   side: {
-    flexGrow: 1,
-    flexBasis: 0,
     minWidth: TOUCH_TARGET,
     flexDirection: 'row',
     alignItems: 'center',

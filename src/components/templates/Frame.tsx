@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { layout, space, themedStyles } from '../../theme';
+import { BarScale } from '../atoms';
 import { TopBar } from '../organisms';
 import type { TopBarProps } from '../organisms';
 
@@ -10,11 +11,13 @@ export interface FrameProps extends TopBarProps {
   underBar?: ReactNode;
   /** Pinned at the bottom, in reach of a thumb. */
   footer?: ReactNode;
+  /** Stays in view just above the footer. */
+  overFooter?: ReactNode;
   children?: ReactNode;
 }
 
 /** Top bar, body and footer, clear of the notch and the system bars. */
-export function Frame({ underBar, footer, children, ...bar }: FrameProps) {
+export function Frame({ underBar, overFooter, footer, children, ...bar }: FrameProps) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const sides = { paddingLeft: insets.left, paddingRight: insets.right };
@@ -23,7 +26,9 @@ export function Frame({ underBar, footer, children, ...bar }: FrameProps) {
   return (
     <View style={styles.page}>
       <View role="banner" style={[styles.top, sides, { paddingTop: insets.top }]}>
-        <TopBar {...bar} />
+        <BarScale>
+          <TopBar {...bar} />
+        </BarScale>
         {underBar}
       </View>
       <View role="main" style={[styles.body, sides, !footer && bottom]}>
@@ -31,7 +36,10 @@ export function Frame({ underBar, footer, children, ...bar }: FrameProps) {
       </View>
       {!!footer && (
         <View role="contentinfo" style={[!bar.isTab && styles.bottom, sides, bottom]}>
-          <View style={[layout.column, layout.wrap, styles.footer]}>{footer}</View>
+          <View style={[layout.column, layout.wrap, styles.footer]}>
+            {overFooter}
+            <BarScale>{footer}</BarScale>
+          </View>
         </View>
       )}
     </View>

@@ -3,3 +3,4 @@ export * from './ListPage';
 export * from './QuestionListPage';
 export * from './ScrollPage';
 export * from './TroublePage';
+export * from './WaitingPage';

@@ -81,7 +81,7 @@ export const explanation = both(
     note: 'Read the note',
     similar: 'Try a similar one',
     unsure: 'I guessed',
-    unsureNoted: 'It will be back',
+    unsureNoted: 'Coming back soon',
   },
 );
 
@@ -101,7 +101,7 @@ export const viewer = both(
     plan: 'Wiring plan',
     zoomIn: 'Zoom in',
     zoomOut: 'Zoom out',
-    whole: 'Show the whole',
+    whole: 'Fit to screen',
     callout: 'Callout',
     board: 'Board',
     notes: 'Notes',

@@ -8,7 +8,7 @@ export const coach = both(
     done: '今日の目標を達成しました。',
     count: (answered: number, target: number) => `${answered}問 / 目標${target}問`,
     outlooks: {
-      tooShort: '全項目を学ぶには日数が足りないため、配点の高い項目を優先します。',
+      tooShort: '全項目を学ぶには日数が足りないため、よく出る項目を優先します。',
       examDay: '今日は試験日です。軽く見直して、落ち着いて臨みましょう。',
       datePassed: '試験日を過ぎました。次の試験日を設定してください。',
     },
@@ -32,10 +32,10 @@ export const coach = both(
     nextMonth: '次の月',
   },
   {
-    today: 'Today’s study',
-    welcome: 'Start on the class-two electrician written exam with what it asks most.',
+    today: "Today's study",
+    welcome: 'Start with what the class-two electrician written exam asks most often.',
     plan: (due, unmet) => `${counted(due, 'skill')} due · ${unmet} still new`,
-    done: 'You have reached today’s goal.',
+    done: "You have reached today's goal.",
     count: (answered, target) => `${answered} done · goal ${target}`,
     outlooks: {
       tooShort: 'There are too few days for every skill, so those worth the most marks come first.',
@@ -54,7 +54,7 @@ export const coach = both(
     byTopic: 'By topic',
     examDate: 'Exam date',
     dateHint:
-      'With a date, each day’s study is sized so that you meet and revisit every skill before it.',
+      "With a date, each day's study is sized so that you meet and revisit every skill before it.",
     noDate: 'Not set',
     perDay: count => `About ${counted(count, 'question')} a day.`,
     clearDate: 'No date',
@@ -75,7 +75,7 @@ export const forecast = both(
       below: '合格の目安には、まだ届かない見込みです。',
     },
     method:
-      '初めて解いた問題だけから推定した、80%の確からしさの範囲です。覚えた問題を繰り返しても上がりません。',
+      '初めて解いた問題だけから推定しました。約80%の確率でこの範囲に入ります。覚えた問題を繰り返しても上がりません。',
     notYet: (count: number) => `初めての問題をあと${count}問ほど解くと、予想を表示します。`,
     gains: 'いちばん点が伸びる項目',
     gain: (marks: string) => `＋${marks}問`,

@@ -31,7 +31,7 @@ export const examStart = both(
     resume: '続きから',
     discardTitle: '最初からやり直しますか？',
     discardText: (answered: number) =>
-      `${answered}問まで解いた途中の回は破棄され、\n再開できなくなります。`,
+      `解答中の試験（${answered}問解答済み）は破棄され、\n再開できなくなります。`,
     discard: '破棄して始める',
   },
   {
@@ -57,7 +57,7 @@ export const examStart = both(
 
 export const result = both(
   {
-    title: (paper: string) => `${paper} の結果`,
+    title: (paper: string) => `${paper}の結果`,
     pass: '合格ライン到達',
     fail: '合格ライン未満',
     shortBy: (count: number) => `あと${count}問`,
@@ -85,7 +85,7 @@ export const result = both(
     fail: 'Fail',
     shortBy: count => `${count} short`,
     reference: (mark, percent) =>
-      `${mark} correct (${percent}%) is this app’s reference pass mark, not an official result.`,
+      `${mark} correct (${percent}%) is this app's reference pass mark, not an official result.`,
     timeTaken: 'Time taken',
     duration: (minutes, seconds) => `${minutes} min ${seconds} s`,
     byTopic: 'Score by topic',

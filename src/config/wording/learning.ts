@@ -43,12 +43,12 @@ export const note = both(
   {
     title: 'Note',
     firstTime: 'New to you',
-    why: 'Why it is so',
+    why: 'Why?',
     example: 'Example',
     trap: 'The usual trap',
     needs: 'Easier if you read these first',
     startDrill: 'Start the drill',
-    toQuestion: 'To the question',
+    toQuestion: 'Question',
   },
 );
 
@@ -93,7 +93,7 @@ export const search = both(
     clear: 'Clear',
     hint: 'Readings in kana and trade names work too.',
     found: count => counted(count, 'result'),
-    nothing: query => `Nothing matches “${query}”.`,
+    nothing: query => `Nothing matches "${query}".`,
     nothingHint:
       'Try a shorter word or another name. Questions that you have not met are left out.',
   },
@@ -118,7 +118,7 @@ export const trainer = both(
     check: '確かめる',
     finished: '完成',
     lit: (loads: string[]): string =>
-      loads.length ? `動作中：${loads.join('，')}` : 'すべて切れている。',
+      loads.length ? `動作中：${loads.join('，')}` : 'すべて消えている。',
     another: '別の回路を描く',
   },
   {

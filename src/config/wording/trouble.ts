@@ -36,7 +36,7 @@ export const trouble = both(
     },
   },
   {
-    notSaved: 'Your progress could not be saved. You can carry on: saving will be tried again.',
+    notSaved: 'Your progress could not be saved. You can carry on: the app will retry.',
     bank: {
       title: 'The question data failed its integrity check',
       hint: 'Nothing will be graded with faulty data. Please update the app. Your records are untouched.',

@@ -1,8 +1,9 @@
 import { bank, createRig } from '../../../test/records/rig';
 import { plainBank, withDropped } from '../../../test/standIns/banks';
 import { indexBank } from '../bank';
+import { forecast } from '../coach';
 import { toggleBookmark } from '../records';
-import { bankAccuracy } from '../stats';
+import { bankAccuracy, learnerOf } from '../stats';
 import * as exam from '.';
 
 const paper = bank.paper(1);
@@ -90,6 +91,20 @@ test('自信なし reaches the coach, and neither the score nor the review set',
   expect(rig.records.perform(exam.markUnsure(id, question))).toBeUndefined();
 });
 
+test('keys read off a blank paper give the forecast no evidence', () => {
+  const skilled = paper.map(question => ({ ...question, skill: question.id }));
+  const skills = skilled.map(({ id, topic }) => ({ id, topic, marks: 1, needs: [], members: [] }));
+  const isReadyAfterSitting = () => {
+    const id = rig.startExam();
+    skilled.forEach(question => rig.answer(id, question));
+    return forecast(learnerOf(rig.progress(), skills, rig.clock.now())).isReady;
+  };
+  expect(isReadyAfterSitting()).toBe(true);
+  rig.records.reset({ keepBookmarks: false });
+  rig.records.perform(exam.handIn(rig.startExam(1, { isTimed: true }), skilled, 0));
+  expect(isReadyAfterSitting()).toBe(false);
+});
+
 describe('under a newer bank', () => {
   const newer = indexBank(withDropped(plainBank(), ['m1-q1', 'm1-q3', 'm1-q50']));
 
@@ -101,6 +116,19 @@ describe('under a newer bank', () => {
     expect(ids(exam.reviewSet(statuses, newer.questions))).toEqual(['m1-q2']);
     expect(exam.bookmarkedIds(bookmarks, newer.exists).bank).toEqual([]);
     expect(bankAccuracy(statuses, newer.questions).met).toBe(1);
+  });
+
+  it('a corrected key moves a question into Review, or out of it', () => {
+    sit(1, 2);
+    const { statuses } = rig.progress();
+    expect(rig.records.perform(exam.followKeys(paper))).toBeUndefined();
+    rig.records.perform(
+      exam.followKeys([
+        { ...paper[0], correct: 'イ' },
+        { ...paper[1], correct: statuses['m1-q2'].lastChosen },
+      ]),
+    );
+    expect(ids(exam.reviewSet(rig.progress().statuses, paper))).toEqual(['m1-q1']);
   });
 
   it('a sitting with nothing left to answer ends', () => {

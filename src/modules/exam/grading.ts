@@ -1,4 +1,4 @@
-import { isGeneratedId } from '../bank';
+import { isBankQuestion, isGeneratedId } from '../bank';
 import type { Label, Question } from '../bank';
 import { dayOf } from '../clock';
 import { observe } from '../coach';
@@ -40,6 +40,11 @@ function statusAfter({ statuses }: Progress, reply: Reply, now: Date): QuestionS
   };
 }
 
+/** A finished paper has shown its keys, those of its blanks too. */
+const isSeen = ({ statuses, sittings }: Progress, question: Question) =>
+  isBankQuestion(question) &&
+  (question.id in statuses || sittings.some(({ examNo }) => examNo === question.examNo));
+
 function skillsAfter(
   progress: Progress,
   session: Session,
@@ -56,7 +61,7 @@ function skillsAfter(
     const before = changed.get(skill) ?? progress.skills[skill];
     const isDrill = isGeneratedId(id);
     const isCorrect = isRight(reply);
-    const isRepeat = isDrill ? isRevisit : id in progress.statuses;
+    const isRepeat = isRevisit || isSeen(progress, question);
     changed.set(skill, {
       skill,
       drillAnswered: (before?.drillAnswered ?? 0) + Number(isDrill),

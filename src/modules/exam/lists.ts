@@ -1,6 +1,6 @@
 import { isGeneratedId } from '../bank';
 import type { BankQuestion, ExamNo, TopicId } from '../bank';
-import type { Progress } from '../records';
+import type { Action, Progress } from '../records';
 import type { Exists } from './runs';
 
 export interface ReviewFilter {
@@ -28,3 +28,15 @@ export function bookmarkedIds(bookmarks: Progress['bookmarks'], exists: Exists) 
   const ids = bookmarks.map(bookmark => bookmark.questionId).filter(exists);
   return { bank: ids.filter(id => !isGeneratedId(id)), drill: ids.filter(isGeneratedId) };
 }
+
+/** When a newer bank corrects a key, whoever learnt the old one gets the question in Review. */
+export const followKeys =
+  (questions: readonly BankQuestion[]): Action =>
+  ({ statuses }) => {
+    const changed = questions.flatMap(({ id, correct }) => {
+      const status = statuses[id];
+      const lastResult = status?.lastChosen === correct ? 'correct' : 'wrong';
+      return status && status.lastResult !== lastResult ? ({ ...status, lastResult } as const) : [];
+    });
+    return changed.length ? { statuses: changed } : undefined;
+  };

@@ -30,24 +30,23 @@ export function createOutbox({ repository, clock, onError }: Parts) {
     parcels.forEach(parcel => parcel.settle(false));
   }
 
-  /** A first try carries one change and gives up when slow. A retry carries all, however slowly. */
-  async function write() {
+  /**
+   * One change a transaction: writing the latest twice is harmless, but replaying several is not.
+   * A first try gives up when it is slow; a retry takes as long as it needs.
+   */
+  async function write(parcel: Parcel) {
     const isRetry = isBehind;
     const waiting = parcels;
-    const batch = isRetry ? parcels : parcels.slice(0, 1);
     try {
-      await repository.save(
-        batch.map(parcel => parcel.change),
-        () => isBehind && !isRetry,
-      );
+      await repository.save([parcel.change], () => isBehind && !isRetry);
     } catch (error) {
       onError(error);
       fallBehind();
       return { goOn: parcels !== waiting };
     }
-    parcels = parcels.filter(parcel => !batch.includes(parcel));
+    parcels = parcels.filter(other => other !== parcel);
     isBehind &&= parcels.length > 0;
-    batch.forEach(parcel => parcel.settle(true));
+    parcel.settle(true);
     return { goOn: true };
   }
 
@@ -55,7 +54,7 @@ export function createOutbox({ repository, clock, onError }: Parts) {
     if (isWriting) return;
     isWriting = true;
     cancelRetry();
-    while (parcels.length && (await write()).goOn);
+    while (parcels[0] && (await write(parcels[0])).goOn);
     isWriting = false;
     if (parcels.length) cancelRetry = clock.after(RETRY_PAUSE_MS, flush);
   }

@@ -31,11 +31,9 @@ export function createRecordStore({ repository, clock, newId }: Parts) {
     isOpen: false,
     missedSaves: 0,
   }));
-  const outbox = createOutbox({
-    repository,
-    clock,
-    onError: error => error instanceof StorageFault && state.setState({ fault: error }),
-  });
+  const onError = (error: unknown) =>
+    error instanceof StorageFault && state.setState({ fault: error });
+  const outbox = createOutbox({ repository, clock, onError });
   let lastWrite: Promise<unknown> | undefined;
   let newlyGenerated: Question[] = [];
 
@@ -76,9 +74,18 @@ export function createRecordStore({ repository, clock, newId }: Parts) {
 
   const unsavedQuestions = () => outbox.unsaved().flatMap(change => change.generated ?? []);
 
+  /** Damage may first show in a read, long after start-up. */
+  function watched<T>(read: Promise<T>) {
+    read.catch(onError);
+    return read;
+  }
+
   async function readGenerated(ids: readonly string[]): Promise<StoredQuestion[]> {
     const unsaved = unsavedQuestions().filter(({ id }) => ids.includes(id));
-    return [...(await repository.readGenerated(ids)), ...unsaved.map(question => ({ question }))];
+    return [
+      ...(await watched(repository.readGenerated(ids))),
+      ...unsaved.map(question => ({ question })),
+    ];
   }
 
   const reset = ({ keepBookmarks }: { keepBookmarks: boolean }) =>
@@ -107,7 +114,7 @@ export function createRecordStore({ repository, clock, newId }: Parts) {
       if (lastWrite) lastWrite.then(goOn);
       else goOn();
     },
-    readRun: repository.readRun,
+    readRun: (sessionId: string) => watched(repository.readRun(sessionId)),
     readGenerated,
     /** A question of the run that was started last, without a trip to the database. */
     peekGenerated: (id: string) => newlyGenerated.find(question => question.id === id),

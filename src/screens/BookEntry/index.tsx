@@ -4,6 +4,7 @@ import { ScrollPage } from '../../components/templates';
 import { useWording } from '../../config';
 import { useServices } from '../../context';
 import { useGo, useTeaching } from '../../hooks';
+import { showsItem } from '../../modules/course';
 import type { ScreenProps } from '../../navigation/routes';
 
 export function BookEntry({ route }: ScreenProps<'BookEntry'>) {
@@ -20,7 +21,7 @@ export function BookEntry({ route }: ScreenProps<'BookEntry'>) {
     { title: book.symbols, items: teaching.items.filter(symbol => symbol.objects.includes(id)) },
     { title: book.lookAlikes, items: item.lookAlikes.map(teaching.item) },
   ].filter(({ items }) => items.length);
-  const lessons = teaching.lessons.filter(lesson => lesson.items.includes(id));
+  const lessons = teaching.lessons.filter(lesson => showsItem(lesson, id));
 
   return (
     <ScrollPage title={learn.book} onBack={go.back}>

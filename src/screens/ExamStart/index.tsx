@@ -5,7 +5,7 @@ import { Dialog, SittingList } from '../../components/organisms';
 import { ScrollPage } from '../../components/templates';
 import { useWording } from '../../config';
 import { useServices } from '../../context';
-import { useGo, useProgress } from '../../hooks';
+import { useGo, useMadeRun, useProgress } from '../../hooks';
 import { PAPER_LENGTH } from '../../modules/bank';
 import { byTopic, PASS_MARK, SITTING_MINUTES, standingOf } from '../../modules/exam';
 import type { ScreenProps } from '../../navigation/routes';
@@ -19,6 +19,7 @@ export function ExamStart({ route }: ScreenProps<'ExamStart'>) {
     useProgress(all => all),
     examNo,
   );
+  const startTrial = useMadeRun({ mode: 'trial' }, !examNo && !unfinished);
   const [asking, setAsking] = useState<{ isTimed: boolean }>();
   // A 実力テスト has the same topics in the same slots as any exam.
   const paper = bank.paper(examNo ?? 1);
@@ -27,7 +28,7 @@ export function ExamStart({ route }: ScreenProps<'ExamStart'>) {
   function start(isTimed: boolean) {
     setAsking(undefined);
     if (examNo) go.start({ mode: 'exam', examNo, isTimed, questions: paper });
-    else go.startMade({ mode: 'trial' });
+    else startTrial();
   }
   const askToStart = (isTimed: boolean) => (unfinished ? setAsking({ isTimed }) : start(isTimed));
 

@@ -26,7 +26,7 @@ export function Launch({ children, ...parts }: Parts & { children: ReactNode }) 
   // Text in the system's font is better than no app.
   const [hasFonts, fontError] = useFonts(FONT_FILES);
   const isReady = (hasFonts || !!fontError) && (isOpen || !!fault || !check.ok);
-  const services = useSharedServices(parts, bank, isReady);
+  const services = useSharedServices(parts, bank, isReady && isOpen);
 
   useEffect(() => {
     if (isReady) BootSplash.hide();

@@ -3,7 +3,7 @@ import { ListRow, SkillChips } from '../../components/molecules';
 import { NoteBody } from '../../components/organisms';
 import { ScrollPage } from '../../components/templates';
 import { useWording } from '../../config';
-import { useGo, useLearner, useNote, useResume } from '../../hooks';
+import { useGo, useLearner, useMadeRun, useNote, useResume } from '../../hooks';
 import { stageOf } from '../../modules/coach';
 import type { ScreenProps } from '../../navigation/routes';
 
@@ -15,6 +15,7 @@ export function Note({ route }: ScreenProps<'Note'>) {
   const note = useNote(id);
   const drill = { mode: 'drill', subject: id } as const;
   const resume = useResume(drill);
+  const start = useMadeRun(drill, !resume);
   const needs = skills.filter(skill => note?.skill.needs.includes(skill.id));
 
   return (
@@ -25,7 +26,7 @@ export function Note({ route }: ScreenProps<'Note'>) {
         <ActionButton
           testID="start-drill"
           label={wording.startDrill}
-          onPress={() => go.startMade(drill)}
+          onPress={start}
           {...resume}
           trailingIcon="arrow"
           grow

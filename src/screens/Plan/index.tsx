@@ -24,7 +24,6 @@ export function Plan({ route: { params: view } }: ScreenProps<'Plan'>) {
           testID="plan-notes"
           label={viewer.notes}
           look="quiet"
-          pill
           onPress={() => go.toPlan(view, 'notes')}
         />
       }

@@ -1,4 +1,5 @@
-import { useStoredQuestion, useStoredRun } from '../../hooks';
+import { WaitingPage } from '../../components/templates';
+import { useGo, useStoredQuestion, useStoredRun } from '../../hooks';
 import type { ScreenProps } from '../../navigation/routes';
 import { Detail } from './components/Detail';
 
@@ -6,5 +7,6 @@ export function QuestionDetail({ route }: ScreenProps<'QuestionDetail'>) {
   const { questionId, sessionId } = route.params;
   const stored = useStoredQuestion(questionId);
   const run = useStoredRun(sessionId);
-  return stored ? <Detail {...stored} from={run} /> : null;
+  const { back } = useGo();
+  return stored ? <Detail {...stored} from={run} /> : <WaitingPage onBack={back} />;
 }

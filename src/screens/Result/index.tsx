@@ -1,7 +1,7 @@
 import { ActionButton, Card, Chip, Panel, Words } from '../../components/atoms';
 import { FactRow, MeterRow } from '../../components/molecules';
 import { QuestionList, ScoreCard } from '../../components/organisms';
-import { ScrollPage } from '../../components/templates';
+import { ScrollPage, WaitingPage } from '../../components/templates';
 import { useWording } from '../../config';
 import { useGo, useProgress, useRun } from '../../hooks';
 import { PAPER_LENGTH } from '../../modules/bank';
@@ -22,7 +22,7 @@ export function Result({ route }: ScreenProps<'Result'>) {
   const go = useGo();
   const open = useRun(sessionId);
   const progress = useProgress(all => all);
-  if (!open) return null;
+  if (!open) return <WaitingPage onBack={go.back} />;
 
   const { examNo, score = 0, sheet, finishedAt } = open.run.session;
   const { correct, wrong, blank, topics: topicScores } = outcomeOf(open.run, open.questions);

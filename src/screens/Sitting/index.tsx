@@ -1,4 +1,5 @@
-import { useRun } from '../../hooks';
+import { WaitingPage } from '../../components/templates';
+import { useGo, useRun } from '../../hooks';
 import type { ScreenProps } from '../../navigation/routes';
 import { Paper } from './components/Paper';
 
@@ -6,5 +7,6 @@ import { Paper } from './components/Paper';
 export function Sitting({ route }: ScreenProps<'Sitting'>) {
   const open = useRun(route.params.sessionId);
   const sheet = open?.run.session.sheet;
-  return sheet ? <Paper {...open} sheet={sheet} /> : null;
+  const { back } = useGo();
+  return sheet ? <Paper {...open} sheet={sheet} /> : <WaitingPage onBack={back} />;
 }

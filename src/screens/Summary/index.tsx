@@ -1,8 +1,8 @@
 import { ActionButton, Words } from '../../components/atoms';
 import { QuestionList, ScoreCard } from '../../components/organisms';
-import { ScrollPage } from '../../components/templates';
+import { ScrollPage, WaitingPage } from '../../components/templates';
 import { useWording } from '../../config';
-import { useGo, useRun } from '../../hooks';
+import { useGo, useRun, useStartMade } from '../../hooks';
 import { outcomeOf } from '../../modules/exam';
 import type { ScreenProps } from '../../navigation/routes';
 
@@ -10,8 +10,9 @@ import type { ScreenProps } from '../../navigation/routes';
 export function Summary({ route }: ScreenProps<'Summary'>) {
   const { common, result } = useWording();
   const go = useGo();
+  const startMade = useStartMade();
   const open = useRun(route.params.sessionId);
-  if (!open) return null;
+  if (!open) return <WaitingPage onBack={go.back} />;
 
   const { mode, subject } = open.run.session;
   const total = open.questions.length;
@@ -36,7 +37,7 @@ export function Summary({ route }: ScreenProps<'Summary'>) {
               testID="again"
               label={result.again}
               grow
-              onPress={() => go.startMade({ mode, subject }, { how: 'replace' })}
+              onPress={() => startMade({ mode, subject }, { how: 'replace' })}
             />
           )}
         </>

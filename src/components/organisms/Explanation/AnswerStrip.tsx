@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { useWording } from '../../../config';
 import { plainText } from '../../../modules/text';
-import { layout, space } from '../../../theme';
+import { layout, space, useTheme } from '../../../theme';
 import { Panel, Words } from '../../atoms';
 import { LabelBadge } from '../../molecules';
 import type { Judged } from './judged';
@@ -9,8 +9,9 @@ import type { Judged } from './judged';
 /** The chosen and the correct choice at a glance. Each is in full on the page behind. */
 export function AnswerStrip({ choices }: { choices: Judged[] }) {
   const wording = useWording().explanation;
+  const flexBasis = 130 * useTheme().textScale;
   return (
-    <View style={styles.strip}>
+    <View style={[styles.strip, { flexBasis }]}>
       {choices
         .filter(({ state }) => state !== 'open')
         .map(({ shownAs, state, isChosen, name, text }) => (
@@ -18,7 +19,7 @@ export function AnswerStrip({ choices }: { choices: Judged[] }) {
             key={shownAs}
             accessible
             tone={state === 'correct' ? 'correct' : 'wrong'}
-            style={styles.cell}
+            style={[styles.cell, { flexBasis }]}
           >
             <LabelBadge label={shownAs} state={state} />
             <View style={layout.fill}>
@@ -36,9 +37,10 @@ export function AnswerStrip({ choices }: { choices: Judged[] }) {
 }
 
 const styles = StyleSheet.create({
-  strip: { flexDirection: 'row', gap: space.s, flexGrow: 1, flexBasis: 140 },
+  strip: { flexDirection: 'row', flexWrap: 'wrap', gap: space.s, flexGrow: 1, flexShrink: 1 },
   cell: {
-    flex: 1,
+    flexGrow: 1,
+    flexShrink: 1,
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.s,

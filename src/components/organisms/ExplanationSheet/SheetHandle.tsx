@@ -5,18 +5,21 @@ import { useWording } from '../../../config';
 import { layout, radius, space, themedStyles } from '../../../theme';
 import { Glyph, Tappable, Words } from '../../atoms';
 
-export const IsSheetFull = createContext(false);
+/** 0 at the peek, 1 at full height, and −1 until the sheet has arrived. */
+export const SheetRest = createContext(-1);
 
 /** Dragged or tapped, it moves the sheet between its two heights. */
 export function SheetHandle() {
   const styles = useStyles();
   const wording = useWording().explanation;
   const { expand, collapse } = useBottomSheet();
-  const isFull = useContext(IsSheetFull);
+  const restingAt = useContext(SheetRest);
+  const isFull = restingAt === 1;
   return (
     <Tappable
       testID="sheet-handle"
       aria-expanded={isFull}
+      disabled={restingAt < 0}
       onPress={isFull ? collapse : expand}
       style={[layout.column, layout.row, styles.handle]}
     >

@@ -4,7 +4,7 @@ import { useEffect, useMemo, useState } from 'react';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { layout, radius, shadow, themedStyles } from '../../../theme';
-import { IsSheetFull, SheetHandle } from './SheetHandle';
+import { SheetRest, SheetHandle } from './SheetHandle';
 
 interface Props {
   peek: number;
@@ -34,7 +34,7 @@ export function ExplanationSheet({ peek, full, onStuck, children }: Props) {
   }, [restingAt, onStuck]);
 
   return (
-    <IsSheetFull value={restingAt === 1}>
+    <SheetRest value={restingAt}>
       <BottomSheet
         snapPoints={snapPoints}
         enableDynamicSizing={false}
@@ -51,7 +51,7 @@ export function ExplanationSheet({ peek, full, onStuck, children }: Props) {
           <View style={[layout.page, styles.content]}>{children}</View>
         </BottomSheetScrollView>
       </BottomSheet>
-    </IsSheetFull>
+    </SheetRest>
   );
 }
 

@@ -12,6 +12,8 @@ const UNPLACED: Camera = { x: 0, y: 0, scale: 1 };
 
 /** Pinch, drag and double tap. `start` is known once the screen is measured. */
 export function useCamera(stage: Stage, start?: Camera, onZoom?: (scale: number) => void) {
+  // Callbacks become worklets by standing inline in a gesture, so React Compiler must not move them.
+  'use no memo';
   const camera = useSharedValue(UNPLACED);
   const [rest, setRest] = useState<Camera>();
 

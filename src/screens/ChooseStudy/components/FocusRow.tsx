@@ -1,6 +1,6 @@
 import type { ComponentProps } from 'react';
 import { ListRow } from '../../../components/molecules';
-import { useGo, useResume } from '../../../hooks';
+import { useResume, useStartMade } from '../../../hooks';
 import type { Focus } from '../../../modules/coach';
 
 type Props = Omit<ComponentProps<typeof ListRow>, 'onPress'> & { focus: Focus };
@@ -8,14 +8,14 @@ type Props = Omit<ComponentProps<typeof ListRow>, 'onPress'> & { focus: Focus };
 /** Starts a study run with one focus, or resumes the one that was left. */
 export function FocusRow({ focus, hint, ...row }: Props) {
   const kind = { mode: 'study', subject: focus } as const;
-  const go = useGo();
+  const startMade = useStartMade();
   const resume = useResume(kind);
   return (
     <ListRow
       {...row}
       testID={`study-${focus}`}
       hint={resume?.label ?? hint}
-      onPress={resume?.onPress ?? (() => go.startMade(kind))}
+      onPress={resume?.onPress ?? (() => startMade(kind))}
     />
   );
 }

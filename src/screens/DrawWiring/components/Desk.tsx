@@ -36,54 +36,54 @@ export function Desk({ onAnother, ...task }: Task & { onAnother(): void }) {
       title={task.level.name[language]}
       onBack={go.back}
       underBar={<Meter share={stepsDone / view.steps.length} height={4} />}
+      overFooter={
+        <Announcement text={reply.text} style={styles.reply}>
+          <ScrollView tabIndex={0} style={{ maxHeight }}>
+            <Panel tone={reply.tone} title={heading}>
+              <Words testID="reply">{reply.text}</Words>
+            </Panel>
+          </ScrollView>
+        </Announcement>
+      }
       footer={
-        <>
-          <Announcement text={reply.text} style={styles.reply}>
-            <ScrollView tabIndex={0} style={{ maxHeight }}>
-              <Panel tone={reply.tone} title={heading}>
-                <Words testID="reply">{reply.text}</Words>
-              </Panel>
-            </ScrollView>
-          </Announcement>
-          {step ? (
-            <>
-              <GlyphButton
-                testID="undo"
-                icon="undo"
-                name={wording.undo}
-                disabled={!act.canUndo}
-                onPress={act.undo}
-              />
-              <ActionButton
-                testID="hint"
-                label={wording.hint}
-                icon="bulb"
-                look="quiet"
-                pill
-                onPress={act.hint}
-              />
-              <ActionButton
-                testID="check"
-                label={wording.check}
-                look="lime"
-                pill
-                grow
-                onPress={act.check}
-              />
-            </>
-          ) : (
-            <>
-              <ActionButton
-                testID="another"
-                label={wording.another}
-                look="soft"
-                grow
-                onPress={onAnother}
-              />
-              <TapShield />
-            </>
-          )}
-        </>
+        step ? (
+          <>
+            <GlyphButton
+              testID="undo"
+              icon="undo"
+              name={wording.undo}
+              disabled={!act.canUndo}
+              onPress={act.undo}
+            />
+            <ActionButton
+              testID="hint"
+              label={wording.hint}
+              icon="bulb"
+              look="quiet"
+              pill
+              onPress={act.hint}
+            />
+            <ActionButton
+              testID="check"
+              label={wording.check}
+              look="lime"
+              pill
+              grow
+              onPress={act.check}
+            />
+          </>
+        ) : (
+          <>
+            <ActionButton
+              testID="another"
+              label={wording.another}
+              look="soft"
+              grow
+              onPress={onAnother}
+            />
+            <TapShield />
+          </>
+        )
       }
     >
       <Card title={wording.singleLine} dense>

@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 import { ActionButton, Card, Glyph, Meter, Tappable, Words } from '../../../components/atoms';
 import { useWording } from '../../../config';
-import { useGo, useLearner, useResume } from '../../../hooks';
+import { useGo, useLearner, useMadeRun, useResume } from '../../../hooks';
 import { todaysGoal } from '../../../modules/coach';
 import { layout, radius, space, themedStyles } from '../../../theme';
 
@@ -14,6 +14,7 @@ export function LeadCard() {
   const go = useGo();
   const learner = useLearner();
   const resume = useResume(TODAY);
+  const start = useMadeRun(TODAY, !resume);
   const { target, remaining, due, unmet, daysLeft, outlook } = todaysGoal(learner);
   const needsDate = daysLeft === undefined || outlook === 'datePassed';
 
@@ -52,7 +53,7 @@ export function LeadCard() {
       <View style={[layout.wrap, styles.actions]}>
         <ActionButton
           label={remaining ? coach.start : coach.more}
-          onPress={() => go.startMade(TODAY)}
+          onPress={start}
           {...resume}
           testID="todays-study"
           look="lime"

@@ -3,6 +3,7 @@ import { AppState } from 'react-native';
 import type { Services } from '../../../context';
 import type { Bank, BankSource } from '../../../modules/bank';
 import type { Clock } from '../../../modules/clock';
+import { followKeys } from '../../../modules/exam';
 import type { RecordStore } from '../../../modules/records';
 import type { CourseSource } from '../../../modules/teaching';
 
@@ -30,9 +31,10 @@ export function useSharedServices(
   }, [bank, course, records, clock]);
 
   useEffect(() => {
-    if (!isShowing) return undefined;
+    if (!isShowing || !services) return undefined;
+    services.records.perform(followKeys(services.bank.questions), { isQuiet: true });
     // If this fails, the screen that needs the course asks again and reports it.
-    return clock.after(COURSE_DELAY_MS, () => services?.teaching.load().catch(() => {}));
+    return clock.after(COURSE_DELAY_MS, () => services.teaching.load().catch(() => {}));
   }, [isShowing, clock, services]);
 
   useEffect(() => {

@@ -5,7 +5,8 @@ import { Frame } from '../../../components/templates';
 import { useWording } from '../../../config';
 import { useBookmark, useGo, usePlanSheet } from '../../../hooks';
 import type { OpenRun } from '../../../hooks';
-import { LABELS } from '../../../modules/bank';
+import { imagesOf, isDrawing, LABELS } from '../../../modules/bank';
+import { layout } from '../../../theme';
 import { useTurns } from '../hooks/useTurns';
 import { Feedback } from './Feedback';
 import { NewSkill } from './NewSkill';
@@ -34,7 +35,10 @@ export function Asking(open: OpenRun) {
       footer={
         <>
           <ActionButton testID="quit" label={wording.quit} look="outlined" pill onPress={quit} />
-          <Announcement text={answer && wording.verdict(answer.isCorrect, keyLabel)}>
+          <Announcement
+            text={answer && wording.verdict(answer.isCorrect, keyLabel)}
+            style={layout.fill}
+          >
             {answer && <Verdict testID="verdict" isCorrect={answer.isCorrect} />}
           </Announcement>
           <ActionButton
@@ -49,7 +53,14 @@ export function Asking(open: OpenRun) {
         </>
       }
     >
-      <Stage turn={index} explanation={answer && <Feedback question={question} answer={answer} />}>
+      <Stage
+        turn={index}
+        upcoming={open.questions
+          .slice(index + 1, index + 2)
+          .flatMap(imagesOf)
+          .filter(image => !isDrawing(image))}
+        explanation={answer && <Feedback question={question} answer={answer} />}
+      >
         <QuestionChips question={question} />
         <QuestionCard
           question={question}

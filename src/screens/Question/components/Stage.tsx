@@ -1,8 +1,8 @@
 import { useCallback, useDeferredValue, useLayoutEffect, useRef, useState } from 'react';
 import type { ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
-import { Card, useMeasuredSize } from '../../../components/atoms';
+import { Artwork, Card, useMeasuredSize } from '../../../components/atoms';
 import { ExplanationSheet } from '../../../components/organisms';
 import { useWording } from '../../../config';
 import { useScreenReader } from '../../../platform/device';
@@ -12,6 +12,8 @@ interface Props {
   /** Changes with the question. */
   turn: number;
   explanation?: ReactNode;
+  /** The next question's pictures, which are loaded while the explanation is read. */
+  upcoming: string[];
   children: ReactNode;
 }
 
@@ -21,7 +23,7 @@ const FULL_SHARE = 0.92;
 const LEAST_HEIGHT_FOR_SHEET = 380;
 
 /** The question, with its explanation in a sheet or, where a sheet would not serve, in the page. */
-export function Stage({ turn, explanation, children }: Props) {
+export function Stage({ turn, explanation, upcoming, children }: Props) {
   const { title } = useWording().explanation;
   const { textScale } = useTheme();
   const animated = !useReducedMotion();
@@ -33,9 +35,10 @@ export function Stage({ turn, explanation, children }: Props) {
   const height = size?.height ?? 0;
   const peek = Math.round(height * PEEK_SHARE);
   const isInline = useScreenReader() || isSheetStuck || height < LEAST_HEIGHT_FOR_SHEET * textScale;
-  // The verdict is painted first; the explanation, which is far more work, follows it.
-  const explainedTurn = useDeferredValue(explanation ? turn : undefined);
-  const isExplained = explainedTurn === turn;
+  // A tap paints the verdict or the next question first. The explanation is far more work, so it
+  // is put up, and taken down, just afterwards.
+  const lagging = useDeferredValue(explanation);
+  const isExplained = !!explanation && !!lagging;
 
   useLayoutEffect(() => scroll.current?.scrollTo({ y: 0, animated: false }), [turn]);
 
@@ -55,15 +58,26 @@ export function Stage({ turn, explanation, children }: Props) {
             style={{ minHeight: peek }}
             onLayout={event => revealChoices(event.nativeEvent.layout.y)}
           >
-            {isInline && <Card title={title}>{explanation}</Card>}
+            {isInline && <Card title={title}>{lagging}</Card>}
+            {upcoming.map((image, at) => (
+              <Artwork key={at} image={image} style={styles.warming} />
+            ))}
           </View>
         )}
       </ScrollView>
-      {isExplained && !isInline && (
-        <ExplanationSheet peek={peek} full={Math.round(height * FULL_SHARE)} onStuck={onStuck}>
-          {explanation}
-        </ExplanationSheet>
+      {!!lagging && !isInline && (
+        <View style={[styles.over, !isExplained && styles.gone]}>
+          <ExplanationSheet peek={peek} full={Math.round(height * FULL_SHARE)} onStuck={onStuck}>
+            {lagging}
+          </ExplanationSheet>
+        </View>
       )}
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  over: { position: 'absolute', inset: 0, pointerEvents: 'box-none' },
+  gone: { display: 'none' },
+  warming: { position: 'absolute', width: 1, height: 1, opacity: 0 },
+});

@@ -8,7 +8,7 @@ import { answerQuestion, questionAt } from '../../../modules/exam';
 
 /** Which question is up, and what the candidate can do with it. */
 export function useTurns({ run: { session, answers }, questions }: OpenRun) {
-  const { bank, records } = useServices();
+  const { bank, records, skills: taught } = useServices();
   const go = useGo();
   const [index, setIndex] = useState(() => questions.findIndex(({ id }) => !answers[id]));
   const question = questionAt(questions, index);
@@ -19,7 +19,10 @@ export function useTurns({ run: { session, answers }, questions }: OpenRun) {
   const isMet = useProgress(
     ({ skills }) => session.mode !== 'study' || !question.skill || question.skill in skills,
   );
-  const newSkill = isMet || noteRead === question.skill ? undefined : question.skill;
+  const newSkill =
+    isMet || noteRead === question.skill
+      ? undefined
+      : taught.find(({ id }) => id === question.skill)?.id;
   const closeNote = () => setNoteRead(newSkill);
 
   const choose = useLatestCallback((chosen: Label) => {

@@ -1,6 +1,6 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { View } from 'react-native';
-import { ActionButton, Card, Chip, GlyphButton } from '../../../components/atoms';
+import { ActionButton, AfterPaint, Card, Chip, GlyphButton } from '../../../components/atoms';
 import { Announcement, QuestionChips, Verdict } from '../../../components/molecules';
 import { Choices, Explanation, QuestionCard } from '../../../components/organisms';
 import { ScrollPage } from '../../../components/templates';
@@ -27,6 +27,7 @@ export function Detail({ question, lastChosen, from }: Props) {
   const sheet = usePlanSheet(question.plan?.sheet);
   const [answeredIn, setAnsweredIn] = useState<string>();
   const unsure = useUnsure(question, answeredIn ?? from?.session.id);
+  const hasAnswered = useRef(false);
   const [isRevealed, setIsRevealed] = useState(false);
 
   const isGraded = isRevealed || lastChosen !== undefined;
@@ -35,6 +36,9 @@ export function Detail({ question, lastChosen, from }: Props) {
   const alone: RunRequest = { mode: 'single', subject: TRY_AGAIN, questions: [question.id] };
 
   function answerHere(chosen: Label) {
+    // Each call begins a run of its own, so the run's guard against a double tap does not apply.
+    if (hasAnswered.current) return;
+    hasAnswered.current = true;
     const session = records.perform(startRun(alone))?.sessions?.at(-1);
     if (session) records.perform(answerQuestion(session.id, { question, chosen }, bank.exists));
     setAnsweredIn(session?.id);
@@ -89,14 +93,16 @@ export function Detail({ question, lastChosen, from }: Props) {
         onEnlarge={go.toFigure}
       />
       {isGraded && (
-        <Card title={explanation.title}>
-          <Explanation
-            question={question}
-            chosen={lastChosen}
-            unsure={isCorrect ? unsure : undefined}
-            {...links}
-          />
-        </Card>
+        <AfterPaint>
+          <Card title={explanation.title}>
+            <Explanation
+              question={question}
+              chosen={lastChosen}
+              unsure={isCorrect ? unsure : undefined}
+              {...links}
+            />
+          </Card>
+        </AfterPaint>
       )}
     </ScrollPage>
   );

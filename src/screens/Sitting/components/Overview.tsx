@@ -50,7 +50,7 @@ export function Overview({ questions, sheet: { marks, flagged }, blanks, current
 const useStyles = themedStyles(({ surface, ink, mark }) => ({
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
   cell: {
-    flexBasis: '17%',
+    width: '17%',
     flexGrow: 1,
     maxWidth: '20%',
     alignItems: 'center',

@@ -62,7 +62,7 @@ export function Paper(open: OpenSitting) {
         <ActionButton
           testID="next"
           label={wording.next}
-          trailingIcon="arrow"
+
           look="lime"
           pill
           onPress={next}
@@ -78,7 +78,7 @@ export function Paper(open: OpenSitting) {
       titleID="progress"
       pageKey={isOverview ? 'overview' : question.id}
       leading={<TimeLeft remainingMs={remainingMs} />}
-      action={!isOverview && <ActionButton {...handIn} look="quiet" pill />}
+      action={!isOverview && <ActionButton {...handIn} look="quiet" />}
       underBar={<Meter share={1 - blanks / questions.length} height={4} />}
       footer={
         isOverview ? (
@@ -129,6 +129,7 @@ export function Paper(open: OpenSitting) {
           />
         </>
       )}
+      <TapShield key={`${isOverview} ${isHandingIn}`} />
       {isHandingIn && (
         <Dialog
           icon={blanks ? 'alert' : 'page'}

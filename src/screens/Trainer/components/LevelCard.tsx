@@ -1,15 +1,16 @@
 import { View } from 'react-native';
 import { ActionButton, Card, Words } from '../../../components/atoms';
 import { useWording } from '../../../config';
-import { useGo, useResume } from '../../../hooks';
+import { useGo, useResume, useStartMade } from '../../../hooks';
 import type { Level } from '../../../modules/trainer';
 import { layout } from '../../../theme';
 
 export function LevelCard({ level, number }: { level: Level; number: number }) {
   const { language, trainer } = useWording();
   const go = useGo();
+  const startMade = useStartMade();
   const kind = { mode: 'trainer', subject: level.id } as const;
-  const solve = useResume(kind) ?? { label: trainer.solve, onPress: () => go.startMade(kind) };
+  const solve = useResume(kind) ?? { label: trainer.solve, onPress: () => startMade(kind) };
   const named = (label: string) => ({
     label,
     name: `${label} ${trainer.level(number)}`,
