@@ -2,8 +2,8 @@ import type { Point } from '../../src/modules/drawing';
 import { moved, WALL_THICKNESS } from '../../src/modules/drawing/plan';
 import { symbolBox } from '../../src/modules/drawing/symbols';
 import type { Kind, Outlet, Side, Sign } from '../../src/modules/drawing/symbols';
+import { sum } from '../../src/modules/lists';
 import type { Device } from '../../src/modules/plan';
-import { sum } from '../../src/modules/wiring';
 
 /** A symbol's centre; or a point on a wall's centre line, and the side of the symbol that it is on. */
 type Spot = readonly [x: number, y: number, wall?: Side];

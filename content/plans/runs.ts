@@ -1,9 +1,10 @@
 import * as v from 'valibot';
 import type { Point } from '../../src/modules/drawing';
-import { distance } from '../../src/modules/drawing/circuit/geometry';
+import { distance } from '../../src/modules/drawing/geometry';
+import { first, leastBy, neighbours } from '../../src/modules/lists';
 import { CONDUIT_TYPES, USUAL_WIRE, WIRE_TYPES } from '../../src/modules/plan';
 import type { Board, Device, Run } from '../../src/modules/plan';
-import { first, leastBy, neighbours, WIRE_SIZES } from '../../src/modules/wiring';
+import { WIRE_SIZES } from '../../src/modules/wiring';
 
 interface Options extends Partial<Pick<Run, 'laid' | 'omit' | 'trough' | 'labelAt' | 'letterAt'>> {
   /** Steps from the supply end: x340 and y120 go level and upright, a bare x or y goes into line

@@ -11,10 +11,11 @@ export function required<T>(value: T | undefined, name: string): T {
   return value;
 }
 
+/** A key may list several names for its entry, with spaces between them. */
 export function entryOf<T>(table: Record<string, T>, name: string): T {
-  const entry = new Map(Object.entries(table)).get(name);
+  const entry = Object.entries(table).find(([names]) => names.split(' ').includes(name));
   if (!entry) throw new Error(`${name} is not one of: ${Object.keys(table).join(' ')}`);
-  return entry;
+  return entry[1];
 }
 
 /** Each answer is worked out only when asked, so it alone decides which givens are required. */

@@ -7,23 +7,11 @@ import {
   solveNetwork,
   threePhaseLoad,
 } from '../../src/modules/electrical/theory';
+import { sum } from '../../src/modules/lists';
+import { amount, entryOf, required } from './answers';
+import type { Solver } from './answers';
 
-type Solver = (given: unknown, asked: string) => unknown;
-
-const amount = v.pipe(v.number(), v.minValue(0));
 const nodes = v.tuple([v.string(), v.string()]);
-
-function required<T>(value: T | undefined, name: string): T {
-  if (value === undefined) throw new Error(`The case has no ${name}`);
-  return value;
-}
-
-/** Each key of the table lists the names under which its entry may be wanted. */
-function lookUp<T>(table: Record<string, T>, name: string): T {
-  const entry = Object.entries(table).find(([names]) => names.split(' ').includes(name));
-  if (!entry) throw new Error(`${name} is not one of: ${Object.keys(table).join(' ')}`);
-  return entry[1];
-}
 
 /** A quantity of the electrical module, and how many of its units make one of the case's. */
 type Fields<Q> = Record<string, readonly [quantity: Q, scale?: number]>;
@@ -31,13 +19,13 @@ type Fields<Q> = Record<string, readonly [quantity: Q, scale?: number]>;
 const knownOf = <Q extends string>(fields: Fields<Q>, given: unknown) =>
   Object.fromEntries(
     Object.entries(v.parse(v.record(v.string(), amount), given)).map(([name, value]) => {
-      const [quantity, scale = 1] = lookUp(fields, name);
+      const [quantity, scale = 1] = entryOf(fields, name);
       return [quantity, value * scale];
     }),
   );
 
 function answerOf<Q>(fields: Fields<Q>, find: (quantity: Q) => number, asked: string) {
-  const [quantity, scale = 1] = lookUp(fields, asked);
+  const [quantity, scale = 1] = entryOf(fields, asked);
   return find(quantity) / scale;
 }
 
@@ -77,9 +65,9 @@ const resistorNetwork: Solver = (given, asked) => {
     'current_in_target current_through_target': () => live().amps(chosen()),
     'voltage_across_target voltage_in_target': () => live().volts(chosen().from, chosen().to),
     'battery_current source_current supply_current total_current': () => live().amps(source()),
-    total_power: () => resistors.map(live().watts).reduce((sum, watts) => sum + watts, 0),
+    total_power: () => sum(resistors.map(live().watts)),
   };
-  const reading = Math.abs(lookUp(readings, asked)());
+  const reading = Math.abs(entryOf(readings, asked)());
   if (reading === Infinity) throw new Error('Nothing joins the terminals');
   return reading;
 };
@@ -99,7 +87,7 @@ const wireResistance: Solver = (given, asked) => {
       [`length_of_${one}_for_equal_resistance`]: () => matched()('lengthM'),
     };
   };
-  return lookUp({ ...comparisons('a', 'b'), ...comparisons('b', 'a') }, asked)();
+  return entryOf({ ...comparisons('a', 'b'), ...comparisons('b', 'a') }, asked)();
 };
 
 const HEAT = {
@@ -141,7 +129,7 @@ const connected = v.looseObject({ connection: v.string() });
 
 const singlePhase: Solver = (given, asked) => {
   const { connection, ...values } = v.parse(connected, given);
-  const joined = lookUp({ series_RL: 'series', parallel_RL: 'parallel' } as const, connection);
+  const joined = entryOf({ series_RL: 'series', parallel_RL: 'parallel' } as const, connection);
   return answerOf(AC, acCircuit(joined, knownOf(AC, values)), asked);
 };
 
@@ -162,7 +150,7 @@ const threePhase: Solver = (given, asked) => {
   const known = knownOf(THREE_PHASE, values);
   // A resistance and one other value settle nothing unless the load is purely resistive.
   const reactance = 'resistance' in known && Object.keys(known).length <= 2 ? 0 : undefined;
-  const joined = lookUp({ Y: 'star', delta: 'delta' } as const, connection);
+  const joined = entryOf({ Y: 'star', delta: 'delta' } as const, connection);
   return answerOf(THREE_PHASE, threePhaseLoad(joined, { reactance, ...known }), asked);
 };
 

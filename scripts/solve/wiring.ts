@@ -1,4 +1,5 @@
 import * as v from 'valibot';
+import { keysOf } from '../../src/modules/lists';
 import {
   answerTo,
   conductorsIn,
@@ -9,6 +10,7 @@ import {
   WIRE_SIZES,
 } from '../../src/modules/wiring';
 import type { BoxAsk, Device, DeviceType, Run } from '../../src/modules/wiring';
+import type { Solver } from './answers';
 
 const TYPES = {
   load: 'load',
@@ -39,7 +41,7 @@ const run = v.pipe(
 const device = v.pipe(
   v.object({
     at: v.string(),
-    type: v.picklist(Object.keys(TYPES) as (keyof typeof TYPES)[]),
+    type: v.picklist(keysOf(TYPES)),
     group: v.optional(v.string()),
     earth_wire: v.optional(v.boolean()),
   }),
@@ -58,8 +60,6 @@ const topology = {
   runs: v.array(run),
   devices: v.array(device),
 };
-
-type Solver = (given: unknown, asked: string) => unknown;
 
 const countWires: Solver = (given, asked) => {
   v.parse(v.literal('minimum_wires_in_run'), asked);

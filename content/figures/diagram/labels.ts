@@ -1,5 +1,5 @@
 import { label, path, place, STRESS } from '../../../src/modules/drawing';
-import { rule, sketch } from '../installation/sketch';
+import { rule, sketch } from '../../../src/modules/drawing/sketch';
 
 const WIDTH = 340;
 

@@ -6,13 +6,13 @@ import {
   serviceRunFigure,
 } from '../../../src/modules/drills/templates/diagram/figures';
 import { supplyName } from '../../../src/modules/drills/templates/diagram/sheet';
-import { keysOf } from '../../../src/modules/drills/templates/installation/keys';
 import {
   BELL_CIRCUIT,
   LAMP_CORD,
   leastInsulationMegohms,
   SERVICE_DROP_HEIGHTS,
 } from '../../../src/modules/electrical';
+import { keysOf } from '../../../src/modules/lists';
 import { SUPPLY_SYSTEMS } from '../../../src/modules/plan';
 
 export const tables = {

@@ -10,7 +10,7 @@ import {
   meter,
   wire,
 } from '../../../src/modules/drawing/circuit';
-import { block, rule, sketch, TINTS, words } from '../installation/sketch';
+import { block, rule, sketch, TINTS, words } from '../../../src/modules/drawing/sketch';
 
 const stage = ([x, y]: Point, width: number, name: string, fill = PAPER) => [
   block(x - width / 2, y - 22, width, 44, fill),

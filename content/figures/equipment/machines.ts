@@ -2,8 +2,8 @@ import type { Figure } from '../../../src/modules/course';
 import { group, HINT } from '../../../src/modules/drawing';
 import type { Point } from '../../../src/modules/drawing';
 import { coil, currentArrow, junction, terminal, wire } from '../../../src/modules/drawing/circuit';
+import { block, rule, sketch, TINTS, words } from '../../../src/modules/drawing/sketch';
 import { polesFigure } from '../../../src/modules/drills/templates/equipment/figures';
-import { block, rule, sketch, TINTS, words } from '../installation/sketch';
 
 const LEAD_GAP = 26;
 

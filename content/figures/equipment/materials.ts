@@ -1,9 +1,9 @@
 import type { Figure } from '../../../src/modules/course';
 import { HINT, INK, PAPER, path, PICTURE_SIZE, STRESS } from '../../../src/modules/drawing';
 import type { Svg } from '../../../src/modules/drawing';
+import { block, pointer, sketch, TINTS, words } from '../../../src/modules/drawing/sketch';
 import { wireAndCableFigure } from '../../../src/modules/drills/templates/equipment/figures';
 import { drawings } from '../../pictures/conduitTools';
-import { block, pointer, sketch, TINTS, words } from '../installation/sketch';
 
 const AXIS = 96;
 

@@ -3,9 +3,8 @@ import { cordSize, wattsAt100V } from '../../../src/modules/drills/templates/equ
 import { MAINS_HERTZ, POLES } from '../../../src/modules/drills/templates/equipment/motorSpeed';
 import { temperatureClasses } from '../../../src/modules/drills/templates/equipment/temperatures';
 import { toolsByMethod } from '../../../src/modules/drills/templates/equipment/toolPairs';
-import { toolsByTask } from '../../../src/modules/drills/templates/equipment/toolSets';
 import { TOOLS } from '../../../src/modules/drills/templates/equipment/tools';
-import { keysOf } from '../../../src/modules/drills/templates/installation/keys';
+import { toolsByTask } from '../../../src/modules/drills/templates/equipment/toolSets';
 import {
   CORDS,
   isCable,
@@ -13,16 +12,17 @@ import {
   synchronousSpeed,
   TRIP_RULES,
   tripBandName,
-  WIRE_TYPES,
+  WIRE_CODES,
 } from '../../../src/modules/electrical';
 import type { OvercurrentDevice, WireCode } from '../../../src/modules/electrical';
+import { keysOf } from '../../../src/modules/lists';
 import { num } from '../../../src/modules/text';
 
 const wireNames = (heading: string, belongs: (code: WireCode) => boolean): Table => ({
   head: ['記号', heading],
-  rows: keysOf(WIRE_TYPES)
+  rows: keysOf(WIRE_CODES)
     .filter(belongs)
-    .map(code => [code, WIRE_TYPES[code].name]),
+    .map(code => [code, WIRE_CODES[code].name]),
 });
 
 function tripTimes(device: OvercurrentDevice, heading: string): Table {

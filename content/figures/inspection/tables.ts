@@ -3,7 +3,6 @@ import {
   setupWords,
   TARGETS,
 } from '../../../src/modules/drills/templates/inspection/insulationSetup';
-import { keysOf } from '../../../src/modules/drills/templates/installation/keys';
 import {
   earthingClassFor,
   insulationBandOf,
@@ -11,6 +10,7 @@ import {
   leastInsulationMegohms,
   mostEarthOhms,
 } from '../../../src/modules/electrical';
+import { keysOf } from '../../../src/modules/lists';
 
 const SUPPLIES = [
   { name: '単相 100 V，単相3線式の 200 V', workingV: 200, toEarthV: 100 },

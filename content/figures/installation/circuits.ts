@@ -1,14 +1,14 @@
 import { place } from '../../../src/modules/drawing';
+import { rule, sketch, words } from '../../../src/modules/drawing/sketch';
 import { wireLine } from '../../../src/modules/drawing/symbols';
 import { soundBranchesFigure } from '../../../src/modules/drills/templates/installation/boardFigures';
-import { keysOf } from '../../../src/modules/drills/templates/installation/keys';
 import {
   LAYINGS,
   PIPE_CODES,
 } from '../../../src/modules/drills/templates/installation/lineSymbols';
 import { pipingParts } from '../../../src/modules/drills/templates/installation/magneticBalanceFigure';
 import { pilotStates } from '../../../src/modules/drills/templates/installation/pilotLampFigures';
-import { rule, sketch, words } from './sketch';
+import { keysOf } from '../../../src/modules/lists';
 
 const LINES = { ...LAYINGS, buried: { name: '地中配線', line: '一点鎖線' } };
 

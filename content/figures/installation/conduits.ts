@@ -2,13 +2,24 @@ import { circle, INK, PAPER, path, place, STRESS } from '../../../src/modules/dr
 import type { Point } from '../../../src/modules/drawing';
 import { currentArrow, earth } from '../../../src/modules/drawing/circuit';
 import {
+  block,
+  dimension,
+  pointer,
+  rule,
+  saddle,
+  sketch,
+  TINTS,
+  tube,
+  words,
+} from '../../../src/modules/drawing/sketch';
+import {
   BEND_RADII,
+  CONDUIT_NAMES,
   INSERTION_DEPTHS,
   longestUnearthedM,
   SUPPORT_SPANS,
 } from '../../../src/modules/electrical';
 import type { Bent, Supported } from '../../../src/modules/electrical';
-import { block, dimension, pointer, rule, saddle, sketch, TINTS, tube, words } from './sketch';
 
 const span = (supported: Supported) => `${SUPPORT_SPANS[supported].mostM} m 以下`;
 const bend = (bent: Bent) => `${BEND_RADII[bent].of}の ${BEND_RADII[bent].times} 倍以上`;
@@ -84,7 +95,7 @@ export const figures = {
     block(188, 134, 52, 36, PAPER),
     words([36, 74], '金属管', 'below'),
     pointer([96, 51], [84, 40], 'コンビネーション\nカップリング', 'above'),
-    pointer([186, 57], [232, 34], '2種金属製可とう電線管', 'above'),
+    pointer([186, 57], [232, 34], CONDUIT_NAMES.F2, 'above'),
     pointer([225, 124], [250, 106], 'ストレート\nボックス\nコネクタ', 'right'),
     radius([170, 106], [195, 81]),
     rule(

@@ -1,6 +1,6 @@
 import { circle, path, place } from '../../../src/modules/drawing';
+import { block, dimension, sketch, TINTS, words } from '../../../src/modules/drawing/sketch';
 import { CONTACT_PROTECTIONS } from '../../../src/modules/electrical';
-import { block, dimension, sketch, TINTS, words } from './sketch';
 
 const FLOOR = 172;
 const PER_M = 58;

@@ -1,6 +1,16 @@
 import { circle, PAPER, path } from '../../../src/modules/drawing';
 import { earth, enclosure, letterBox, supplyMark } from '../../../src/modules/drawing/circuit';
 import {
+  block,
+  dimension,
+  pointer,
+  rule,
+  sketch,
+  TINTS,
+  tube,
+  words,
+} from '../../../src/modules/drawing/sketch';
+import {
   CLASS_D_MOST_V,
   DWELLING_APPLIANCE_LEAST_KW,
   EARTHING_CLASSES,
@@ -13,7 +23,6 @@ import {
   QUICK_TRIP_EARTHING,
 } from '../../../src/modules/electrical';
 import type { Enclosure, Exemption } from '../../../src/modules/electrical';
-import { block, dimension, pointer, rule, sketch, TINTS, tube, words } from './sketch';
 
 const TO_EARTH_HEADS = ['対地電圧 150 V 以下', '対地電圧 150 V 超'];
 const TO_EARTH_VOLTS = [100, 200];

@@ -1,7 +1,15 @@
 import { line, PAPER, path, STRESS } from '../../../src/modules/drawing';
+import {
+  block,
+  pointer,
+  rule,
+  sketch,
+  TINTS,
+  tube,
+  words,
+} from '../../../src/modules/drawing/sketch';
 import { isTapedEnough, LAYERS_PER_WRAP, TAPES } from '../../../src/modules/electrical';
 import type { Tape } from '../../../src/modules/electrical';
-import { block, pointer, rule, sketch, TINTS, tube, words } from './sketch';
 
 const BASE = 176;
 const PER_MM = 64;

@@ -1,14 +1,24 @@
 import { circle, INK, PAPER, path } from '../../../src/modules/drawing';
 import { earth } from '../../../src/modules/drawing/circuit';
+import {
+  block,
+  dimension,
+  pointer,
+  rule,
+  sketch,
+  TINTS,
+  tube,
+  words,
+} from '../../../src/modules/drawing/sketch';
 import { BURIAL_DEPTHS_M, SUPPORT_SPANS } from '../../../src/modules/electrical';
-import { block, dimension, pointer, rule, sketch, TINTS, tube, words } from './sketch';
+import { unique } from '../../../src/modules/lists';
 
 const spans = Object.values(SUPPORT_SPANS);
 
 export const tables = {
   support_spans: {
     head: ['支持点間', '支持するもの'],
-    rows: [...new Set(spans.map(({ mostM }) => mostM))].map(metres => [
+    rows: unique(spans.map(({ mostM }) => mostM)).map(metres => [
       `${metres} m 以下`,
       spans
         .filter(({ mostM }) => mostM === metres)

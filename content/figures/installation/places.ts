@@ -1,5 +1,6 @@
 import type { Table } from '../../../src/modules/course';
 import { PAPER, rect } from '../../../src/modules/drawing';
+import { block, pointer, sketch, TINTS, words } from '../../../src/modules/drawing/sketch';
 import {
   HAZARDS,
   INDOOR_REACH,
@@ -9,7 +10,7 @@ import {
   WIRING_METHODS,
 } from '../../../src/modules/electrical';
 import type { WiringMethod } from '../../../src/modules/electrical';
-import { block, pointer, sketch, TINTS, words } from './sketch';
+import { keysOf, unique } from '../../../src/modules/lists';
 
 const REACH_MARKS = { any: '○', dry: '乾燥のみ', none: '×' };
 const MARK_TINTS: Record<string, string> = {
@@ -23,12 +24,12 @@ const shortName = (method: WiringMethod) => WIRING_METHODS[method].replace('工�
 
 /** Methods that reach the same places share a row. */
 function reachRows(separator: string): string[][] {
-  const methods = Object.keys(WIRING_METHODS) as WiringMethod[];
+  const methods = keysOf(WIRING_METHODS);
   const marksOf = (method: WiringMethod) =>
     Object.values(INDOOR_REACH[method])
       .map(reach => REACH_MARKS[reach])
       .join();
-  return [...new Set(methods.map(marksOf))].map(marks => [
+  return unique(methods.map(marksOf)).map(marks => [
     methods
       .filter(method => marksOf(method) === marks)
       .map(shortName)

@@ -1,4 +1,3 @@
-import { keysOf } from '../../../src/modules/drills/templates/installation/keys';
 import { plantLadder, voltageLadder } from '../../../src/modules/drills/templates/law/figures';
 import { productKindWords } from '../../../src/modules/drills/templates/law/products';
 import { voltageRangeOf } from '../../../src/modules/drills/templates/law/voltageClasses';
@@ -11,6 +10,7 @@ import {
   UNLICENSED_JOBS,
   VOLTAGE_CLASSES,
 } from '../../../src/modules/electrical';
+import { keysOf } from '../../../src/modules/lists';
 
 const list = (head: string, entries: string[]) => ({
   head: [head],

@@ -1,8 +1,8 @@
-import { keysOf } from '../../../src/modules/drills/templates/installation/keys';
 import { MOUNTINGS } from '../../../src/modules/drills/templates/planObjects/mounting';
 import { SUFFIXES } from '../../../src/modules/drills/templates/planObjects/pickReceptacle';
 import { isPiped, usedBy, WORKS } from '../../../src/modules/drills/templates/planObjects/works';
 import type { Work } from '../../../src/modules/drills/templates/planObjects/works';
+import { keysOf } from '../../../src/modules/lists';
 import { entryOf } from './book';
 
 const names = (pictures: readonly string[]) => pictures.map(id => entryOf(id).name).join('，');

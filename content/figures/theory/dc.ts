@@ -1,4 +1,5 @@
 import type { Figure, Table } from '../../../src/modules/course';
+import { QUANTITIES } from '../../../src/modules/drills/templates/shared/wording';
 import { bridgeFigure } from '../../../src/modules/drills/templates/theory/dc/bridge';
 import { currentPath } from '../../../src/modules/drills/templates/theory/dc/figures';
 import {
@@ -7,7 +8,6 @@ import {
   written,
 } from '../../../src/modules/drills/templates/theory/dc/ohmFormulas';
 import { build } from '../../../src/modules/drills/templates/theory/dc/shapes';
-import { namesOf } from '../../../src/modules/drills/templates/theory/givens';
 import { ladder } from '../../../src/modules/drills/templates/theory/schematic/ladder';
 import {
   parallel,
@@ -17,7 +17,7 @@ import {
 } from '../../../src/modules/drills/templates/theory/schematic/net';
 import type { Net } from '../../../src/modules/drills/templates/theory/schematic/net';
 import { legend, stacked } from '../../../src/modules/drills/templates/theory/schematic/panel';
-import { QUANTITIES } from '../../../src/modules/drills/templates/theory/wording';
+import { keysOf } from '../../../src/modules/lists';
 
 const onBattery = (label: string, along: Net) =>
   ladder([{ along }], { source: { kind: 'dc', label } });
@@ -66,7 +66,7 @@ export const figures: Record<string, Figure> = {
 export const tables: Record<string, Table> = {
   ohm_and_power_formulas: {
     head: ['求める量', '式 1', '式 2', '式 3'],
-    rows: namesOf(QUANTITIES).map(asked => [
+    rows: keysOf(QUANTITIES).map(asked => [
       `${QUANTITIES[asked].name} ${QUANTITIES[asked].symbol}`,
       ...othersThan(asked).map(without => written(formulaFor(asked, without))),
     ]),

@@ -1,5 +1,5 @@
 import type { Table } from '../../../src/modules/course';
-import { duration } from '../../../src/modules/drills/templates/theory/wording';
+import { duration } from '../../../src/modules/drills/templates/shared/wording';
 import { resistiveLoad } from '../../../src/modules/electrical/theory';
 import { num } from '../../../src/modules/text';
 

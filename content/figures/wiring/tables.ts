@@ -1,5 +1,6 @@
+import { copies } from '../../../src/modules/lists';
 import { cablesName, conductorsIn, sleeveFor, solve, wiresName } from '../../../src/modules/wiring';
-import type { Device, DeviceType, Run, WireSize } from '../../../src/modules/wiring';
+import type { Device, DeviceType, Run } from '../../../src/modules/wiring';
 
 const at =
   (place: string) =>
@@ -27,8 +28,7 @@ function wiresTo(devices: Device[]): number {
   return conductorsIn(wiring, run).length;
 }
 
-const times = (length: number, size: WireSize) => Array.from({ length }, () => size);
-const mix = (thick: number, thin: number) => [...times(thick, '2.0mm'), ...times(thin, '1.6mm')];
+const mix = (thick: number, thin: number) => [...copies(thick, '2.0mm'), ...copies(thin, '1.6mm')];
 
 /** The joints that boxes on a plan have. */
 const JOINTS = [
@@ -36,7 +36,7 @@ const JOINTS = [
   ...[1, 2, 3, 4, 5].map(thin => mix(1, thin)),
   ...[0, 1, 2, 3].map(thin => mix(2, thin)),
   ...[mix(3, 0), mix(3, 1), mix(4, 0), mix(5, 0)],
-  ...[2, 3].map(count => times(count, '5.5mm2')),
+  ...[2, 3].map(count => copies(count, '5.5mm2')),
 ];
 
 /** Neighbours that differ only in their last count are written as a range: 1.6×3〜4. */

@@ -10,6 +10,7 @@ import {
   rect,
 } from '../../../src/modules/drawing';
 import type { Children } from '../../../src/modules/drawing';
+import { sumOf } from '../../../src/modules/lists';
 
 export interface Row {
   height: number;
@@ -60,7 +61,7 @@ export function innerCircuit(elements: 1 | 2, sensesLeakage: boolean): Row {
 
 /** The rating label, enlarged at the right of the picture as the paper prints it. */
 export function ratingLabel(width: number, rows: Row[]): Children {
-  const heightOf = (some: Row[]) => some.reduce((sum, row) => sum + row.height, 0);
+  const heightOf = (some: Row[]) => sumOf(some, row => row.height);
   const whole = heightOf(rows);
   return place(
     [312 - width, 140 - whole / 2],

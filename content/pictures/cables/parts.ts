@@ -1,5 +1,6 @@
-import { circle, MATERIALS, picture, place, rect } from '../../../src/modules/drawing';
+import { circle, MATERIALS, picture, place, radians, rect } from '../../../src/modules/drawing';
 import type { Children, Material, Point } from '../../../src/modules/drawing';
+import { CORE_COLOURS } from '../../../src/modules/electrical';
 import {
   arc,
   curve,
@@ -11,7 +12,6 @@ import {
   metal,
   move,
   oblong,
-  radians,
   scene,
   steps,
   sweep,
@@ -19,9 +19,6 @@ import {
 } from '../solids';
 import type { Solid, Vector } from '../solids';
 
-// A cable lies along the y axis: its sheath is cut at y = 0, and its cores come towards the viewer.
-
-const CORE_COLOURS = ['black', 'white', 'red'] as const;
 export const SHEATH_LENGTH = 52;
 export const SHEATH_GREY = gloss(['#63676A', '#ADB0B1', '#E4E6E6']);
 const COPPER = metal('copper');

@@ -1,4 +1,4 @@
-import { MATERIALS, place } from '../../../src/modules/drawing';
+import { MATERIALS, place, radians } from '../../../src/modules/drawing';
 import type { Material } from '../../../src/modules/drawing';
 import {
   arc,
@@ -8,7 +8,6 @@ import {
   gloss,
   matte,
   move,
-  radians,
   RESIN_BLACK,
   steps,
   sweep,

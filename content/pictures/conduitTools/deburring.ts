@@ -1,4 +1,4 @@
-import { place } from '../../../src/modules/drawing';
+import { place, polar } from '../../../src/modules/drawing';
 import { steps } from '../solids';
 import {
   bar,
@@ -13,7 +13,6 @@ import {
   moulded,
   oblong,
   plate,
-  polar,
   recess,
   rings,
   scribed,

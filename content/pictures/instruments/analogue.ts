@@ -1,16 +1,6 @@
-import { INK, join, path, place } from '../../../src/modules/drawing';
+import { INK, join, path, place, polar } from '../../../src/modules/drawing';
 import type { Point } from '../../../src/modules/drawing';
-import {
-  arcRound,
-  bar,
-  facet,
-  magnified,
-  moulded,
-  oblong,
-  polar,
-  studio,
-  tube,
-} from '../toolParts';
+import { arcRound, bar, facet, magnified, moulded, oblong, studio, tube } from '../toolParts';
 import type { Finish } from '../toolParts';
 import { crocodileClip, hank, knob, legend, meter, plug, probe, scaleArc } from './parts';
 

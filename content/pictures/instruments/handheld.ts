@@ -1,4 +1,4 @@
-import { INK, PAPER, path, place } from '../../../src/modules/drawing';
+import { INK, PAPER, path, place, polar } from '../../../src/modules/drawing';
 import type { Point } from '../../../src/modules/drawing';
 import { steps } from '../solids';
 import {
@@ -12,7 +12,6 @@ import {
   moulded,
   oblong,
   plate,
-  polar,
   recess,
   rivet,
   scribed,

@@ -1,4 +1,4 @@
-import { INK, join, label, PAPER, path, place } from '../../../src/modules/drawing';
+import { INK, join, label, PAPER, path, place, polar } from '../../../src/modules/drawing';
 import type { Children, Point, Svg } from '../../../src/modules/drawing';
 import { steps } from '../solids';
 import {
@@ -10,7 +10,6 @@ import {
   moulded,
   oblong,
   plate,
-  polar,
   recess,
   screw,
   scribed,

@@ -1,3 +1,4 @@
+import { radians } from '../../../src/modules/drawing';
 import {
   arc,
   entwined,
@@ -7,7 +8,6 @@ import {
   loft,
   metal,
   move,
-  radians,
   seamless,
   STEEL,
   steps,

@@ -36,7 +36,7 @@ function mirrorTone(height: number): number {
   return from[1] + ((to[1] - from[1]) * (height - from[0])) / (to[0] - from[0]);
 }
 
-function channels(hex: string): Vector {
+export function channels(hex: string): Vector {
   const channel = (at: number) => parseInt(hex.slice(at, at + 2), 16);
   return [channel(1), channel(3), channel(5)];
 }

@@ -1,10 +1,10 @@
-import { path } from '../../../src/modules/drawing';
+import { path, radians } from '../../../src/modules/drawing';
 import { metal } from './finish';
 import type { Finish } from './finish';
 import { lathe } from './shapes';
 import type { Profile, Relief } from './shapes';
 import { print, resize, seamless } from './solid';
-import { radians, steps } from './vector';
+import { steps } from './vector';
 
 export const STEEL = metal(['#343E47', '#AEB7BE', '#FFFFFF']);
 

@@ -9,5 +9,5 @@ export * from './resins';
 export * from './scene';
 export * from './shapes';
 export * from './solid';
-export { curve, radians, steps } from './vector';
+export { curve, steps } from './vector';
 export type { Vector } from './vector';

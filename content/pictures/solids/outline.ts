@@ -1,5 +1,6 @@
+import { radians } from '../../../src/modules/drawing';
 import type { Point } from '../../../src/modules/drawing';
-import { around, radians, steps } from './vector';
+import { around, steps } from './vector';
 
 /** A closed flat shape, seen from above with y running up. */
 export type Outline = readonly Point[];

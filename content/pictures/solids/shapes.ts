@@ -1,9 +1,10 @@
+import { radians } from '../../../src/modules/drawing';
 import type { Point } from '../../../src/modules/drawing';
 import type { Finish } from './finish';
 import { anticlockwise, disc, grown, oblong } from './outline';
 import type { Outline } from './outline';
 import type { Face, Part, Skin, Solid } from './solid';
-import { around, cross, minus, plus, radians, times, unit } from './vector';
+import { around, cross, minus, plus, times, unit } from './vector';
 import type { Vector } from './vector';
 
 /** Scales a radius by its bearing in degrees, for flats, ribs and knurls. */

@@ -1,10 +1,10 @@
+import { radians } from '../../../src/modules/drawing';
+
 /** x runs right, y away from the viewer and z up. Sizes are the real object's, in millimetres. */
 export type Vector = readonly [x: number, y: number, z: number];
 export type Axis = 'x' | 'y' | 'z';
 
 export const ORIGIN: Vector = [0, 0, 0];
-
-export const radians = (degrees: number) => (degrees * Math.PI) / 180;
 
 export const plus = (a: Vector, b: Vector): Vector => [a[0] + b[0], a[1] + b[1], a[2] + b[2]];
 export const minus = (a: Vector, b: Vector): Vector => [a[0] - b[0], a[1] - b[1], a[2] - b[2]];

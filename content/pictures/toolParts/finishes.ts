@@ -1,5 +1,6 @@
 import { element, MATERIALS } from '../../../src/modules/drawing';
 import type { Attributes } from '../../../src/modules/drawing';
+import { channels } from '../solids';
 import { define } from './studio';
 
 const FINISHES = {
@@ -13,8 +14,6 @@ const FINISHES = {
   crystal: ['#4F5F4C', '#AFC2A6', '#E2EEDB'],
 } as const;
 export type Finish = keyof typeof FINISHES;
-
-const channels = (colour: string) => [1, 3, 5].map(at => parseInt(colour.slice(at, at + 2), 16));
 
 /** A finish's colour, from −1 in full shade to 1 in full light. */
 export function tone(finish: Finish, light: number): string {

@@ -1,5 +1,6 @@
+import { along, distance, polar } from '../../../src/modules/drawing';
 import type { Point } from '../../../src/modules/drawing';
-import { radians, steps } from '../solids';
+import { steps } from '../solids';
 
 /** Path data with absolute commands, each point written as x,y. Inner loops are holes. */
 export type Outline = string;
@@ -7,19 +8,6 @@ export type Outline = string;
 const POINT = /(-?[\d.]+),(-?[\d.]+)/g;
 
 export const xy = ([x, y]: Point) => `${x.toFixed(2)},${y.toFixed(2)}`;
-
-/** The point at `radius` from a centre, in degrees clockwise from twelve o'clock. */
-export function polar([x, y]: Point, radius: number, degrees: number): Point {
-  const angle = radians(degrees);
-  return [x + radius * Math.sin(angle), y - radius * Math.cos(angle)];
-}
-
-const between = ([x1, y1]: Point, [x2, y2]: Point, share: number): Point => [
-  x1 + (x2 - x1) * share,
-  y1 + (y2 - y1) * share,
-];
-
-const distance = ([x1, y1]: Point, [x2, y2]: Point) => Math.hypot(x2 - x1, y2 - y1);
 
 export const disc = (x: number, y: number, rx: number, ry = rx): Outline =>
   `M${xy([x - rx, y])} A${rx} ${ry} 0 0 1 ${xy([x + rx, y])} A${rx} ${ry} 0 0 1 ${xy([x - rx, y])}Z`;
@@ -29,7 +17,7 @@ export function eased(corners: string, radius: number): Outline {
   const points = [...corners.matchAll(POINT)].map(([, x, y]): Point => [Number(x), Number(y)]);
   const turns = points.map((corner, at) => {
     const towards = (other = corner) =>
-      xy(between(corner, other, Math.min(0.5, radius / distance(corner, other))));
+      xy(along(corner, other, Math.min(0.5, radius / distance(corner, other))));
     return `${towards(points.at(at - 1))} Q${xy(corner)} ${towards(points[at + 1] ?? points[0])}`;
   });
   return `M${turns.join(' L')}Z`;
@@ -47,7 +35,7 @@ export function teeth(from: Point, to: Point, count: number, height: number): Ou
   const rise = height / distance(from, to);
   const [dx, dy] = [(to[1] - from[1]) * rise, (from[0] - to[0]) * rise];
   return steps(0, 1, count * 2 + 1)
-    .map(share => between(from, to, share))
+    .map(share => along(from, to, share))
     .map(([x, y], at) => `L${xy(at % 2 ? [x + dx, y + dy] : [x, y])}`)
     .join(' ');
 }

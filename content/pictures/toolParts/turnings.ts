@@ -1,9 +1,9 @@
-import { join, path, place } from '../../../src/modules/drawing';
+import { join, path, place, polar } from '../../../src/modules/drawing';
 import type { Svg } from '../../../src/modules/drawing';
 import { steps } from '../solids';
 import { gradientOf, isPolished } from './finishes';
 import type { Finish, Lighting } from './finishes';
-import { disc, eased, polar, teeth, xy } from './outlines';
+import { disc, eased, teeth, xy } from './outlines';
 import type { Outline } from './outlines';
 import { groove, plate, scribed, wooden } from './relief';
 import { within } from './studio';

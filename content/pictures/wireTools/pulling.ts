@@ -1,4 +1,4 @@
-import { join, place } from '../../../src/modules/drawing';
+import { join, place, polar } from '../../../src/modules/drawing';
 import type { Point } from '../../../src/modules/drawing';
 import { steps } from '../solids';
 import {
@@ -10,7 +10,6 @@ import {
   moulded,
   oblong,
   plate,
-  polar,
   rivet,
   scribed,
   studio,

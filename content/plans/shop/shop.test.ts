@@ -1,6 +1,6 @@
 import { isReadable } from '../../../src/modules/drawing/plan';
+import { sum, unique } from '../../../src/modules/lists';
 import { inventoryOf, isLaid, supplyAt, targetsOf } from '../../../src/modules/plan';
-import { sum, unique } from '../../../src/modules/wiring';
 import { answerAt, unearthedMachines } from '../examine';
 import { plan } from '.';
 

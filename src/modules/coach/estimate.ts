@@ -1,10 +1,10 @@
 import { LABELS, TOPICS } from '../bank';
 import type { Skill } from '../course';
+import { sumOf } from '../lists';
 import { daysSince } from './days';
 import type { Evidence, Tally } from './evidence';
 import { memoriesOf } from './learner';
 import type { Learner } from './learner';
-import { sumOf } from './lists';
 import type { SkillMemory } from './memory';
 
 export interface Estimate {

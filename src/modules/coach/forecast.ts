@@ -1,10 +1,10 @@
 import { PAPER_LENGTH } from '../bank';
 import { PASS_MARK } from '../exam/score';
+import { sumOf } from '../lists';
 import { estimates, GUESS, overallChance } from './estimate';
 import { freshAnswers } from './evidence';
 import { memoriesOf } from './learner';
 import type { Learner } from './learner';
-import { sumOf } from './lists';
 
 export type Forecast =
   | { isReady: false; answersNeeded: number }

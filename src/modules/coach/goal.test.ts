@@ -1,7 +1,8 @@
 import { on, scriptedLearner, syllabus } from '../../../scripts/simulate/rig';
 import { dayOf } from '../clock';
+import { sumOf } from '../lists';
 import { createRandom } from '../random';
-import { sumOf, todaysGoal } from '.';
+import { todaysGoal } from '.';
 
 const withExamOn = day => scriptedLearner(syllabus, dayOf(on(day)));
 

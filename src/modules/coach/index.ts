@@ -2,7 +2,7 @@ export * from './forecast';
 export { todaysGoal } from './goal';
 export type { Goal } from './goal';
 export type { Learner } from './learner';
-export * from './lists';
+export { rankedBy, sumOf } from '../lists';
 export * from './mastery';
 export * from './memory';
 export * from './run';

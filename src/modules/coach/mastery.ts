@@ -1,10 +1,10 @@
 import { TOPICS } from '../bank';
 import type { TopicId } from '../bank';
 import type { Skill } from '../course';
+import { rankedBy } from '../lists';
 import { dayNumberOf } from './days';
 import { estimates, knownShare, marksToGain, overallChance } from './estimate';
 import type { Learner } from './learner';
-import { rankedBy } from './lists';
 import { unlearntMembers } from './members';
 import type { SkillMemory } from './memory';
 import { isDue, returnsNextDay } from './schedule';

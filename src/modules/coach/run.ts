@@ -1,11 +1,11 @@
 import type { TopicId } from '../bank';
 import type { Skill } from '../course';
+import { rankedBy, sumOf, unique } from '../lists';
 import { dayNumberOf, daysSince } from './days';
 import { estimates, marksToGain } from './estimate';
 import type { Estimate } from './estimate';
 import { NEW_PER_RUN, planDay, RUN_LENGTH } from './goal';
 import type { Learner } from './learner';
-import { rankedBy, sumOf } from './lists';
 import { unlearntMembers } from './members';
 import { awaitsRevisit, isDue } from './schedule';
 
@@ -36,7 +36,7 @@ function inTeachingOrder(unmet: Skill[]): Skill[] {
   const pathTo = (skill?: Skill): Skill[] =>
     skill ? [...skill.needs.flatMap(id => pathTo(byId.get(id))), skill] : [];
   const paths = rankedBy(unmet.map(pathTo), path => sumOf(path, one => one.marks) / path.length);
-  return [...new Set(paths.flat())];
+  return unique(paths.flat());
 }
 
 const isMet = (estimate: Estimate): estimate is Met => estimate.memory !== undefined;
@@ -70,7 +70,7 @@ function coachedRound(pool: Estimate[], learner: Learner): Skill[] {
     .filter(({ memory }) => awaitsRevisit(memory.schedule.card, today))
     .slice(0, shareOf(stillToRevisit));
   const due = met.filter(({ memory }) => isDue(memory.schedule.card, today));
-  const reviews = [...new Set([...revisits, ...due])].slice(0, RUN_LENGTH - reserved);
+  const reviews = unique([...revisits, ...due]).slice(0, RUN_LENGTH - reserved);
   const room = RUN_LENGTH - reviews.length;
   const opened = next.slice(0, Math.floor(room / ANSWERS_WHEN_NEW));
   const weak = met

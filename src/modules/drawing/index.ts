@@ -1,3 +1,4 @@
+export * from './geometry';
 export * from './label';
 export * from './picture';
 export * from './svg';

@@ -1,4 +1,5 @@
 import type { Figure, Item, Option } from '../course';
+import { unique } from '../lists';
 import { withAkin } from '../plan';
 import type { Random } from '../random';
 import type { Draft } from './draft';
@@ -66,7 +67,7 @@ function askingsOf(item: Item, random: Random, setting: Setting): Asking[] {
   if (!item.objects.length) return askings;
 
   const object = setting.item(random.pick(item.objects));
-  const rivals = [...new Set([...object.lookAlikes, ...others.flatMap(other => other.objects)])]
+  const rivals = unique([...object.lookAlikes, ...others.flatMap(other => other.objects)])
     .filter(id => !withAkin(item.objects).includes(id))
     .map(id => pictured(setting.item(id)));
   const toObject = {

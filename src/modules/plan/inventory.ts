@@ -1,5 +1,5 @@
 import type { WiringMethod } from '../electrical';
-import { unique } from '../wiring';
+import { unique } from '../lists';
 import { perPlan } from './memo';
 import { picturesOf } from './pictures';
 import { isLaid, methodOf } from './runs';

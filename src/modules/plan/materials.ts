@@ -1,17 +1,24 @@
-import type { WiringMethod } from '../electrical';
+import { isCable } from '../electrical';
+import type { WireCode, WiringMethod } from '../electrical';
 
-/** By the code that a plan prints. A cable has a sheath; the rest are insulated wires. */
+const wire = (code: WireCode, symbol: string, pictures: string[]) => ({
+  symbol,
+  pictures,
+  sheathed: isCable(code),
+});
+
+/** How the picture book shows each of the `WIRE_CODES` that a plan may print. */
 export const WIRE_TYPES = {
-  VVF: { symbol: 'sym_cable_vvf', sheathed: true, pictures: ['pic_vvf_2c', 'pic_vvf_3c'] },
-  VVR: { symbol: 'sym_cable_vvr', sheathed: true, pictures: ['pic_vvr'] },
-  CV: { symbol: 'sym_cable_cv', sheathed: true, pictures: ['pic_cv'] },
-  CVT: { symbol: 'sym_cable_cvt', sheathed: true, pictures: ['pic_cvt'] },
-  'EM-EEF': { symbol: 'sym_cable_em_eef', sheathed: true, pictures: ['pic_em_eef'] },
-  'EM-CE': { symbol: 'sym_cable_em_ce', sheathed: true, pictures: [] },
-  IV: { symbol: 'sym_wire_iv', sheathed: false, pictures: ['pic_iv'] },
-  HIV: { symbol: 'sym_wire_hiv', sheathed: false, pictures: [] },
-  'EM-IE': { symbol: 'sym_wire_em_ie', sheathed: false, pictures: [] },
-} as const;
+  VVF: wire('VVF', 'sym_cable_vvf', ['pic_vvf_2c', 'pic_vvf_3c']),
+  VVR: wire('VVR', 'sym_cable_vvr', ['pic_vvr']),
+  CV: wire('CV', 'sym_cable_cv', ['pic_cv']),
+  CVT: wire('CVT', 'sym_cable_cvt', ['pic_cvt']),
+  'EM-EEF': wire('EM-EEF', 'sym_cable_em_eef', ['pic_em_eef']),
+  'EM-CE': wire('EM-CE', 'sym_cable_em_ce', []),
+  IV: wire('IV', 'sym_wire_iv', ['pic_iv']),
+  HIV: wire('HIV', 'sym_wire_hiv', []),
+  'EM-IE': wire('EM-IE', 'sym_wire_em_ie', []),
+};
 export type WireType = keyof typeof WIRE_TYPES;
 
 interface ConduitFacts {

@@ -1,6 +1,6 @@
 import { familyOf, suffixesOf } from '../drawing/symbols';
 import type { Kind, Outlet } from '../drawing/symbols';
-import { unique } from '../wiring';
+import { unique } from '../lists';
 import { CONDUIT_TYPES, WIRE_TYPES } from './materials';
 import { isPulledTube } from './network';
 import { isLaid } from './runs';

@@ -44,3 +44,9 @@ export const labelOf = (plan: Plan, run: Run) => ({
   wire: isLaid(run) ? wireLabel(plan, run) : '',
   conduit: isLaid(run) ? conduitLabel(run) : '',
 });
+
+/** All that is printed beside a run. */
+export function runText(plan: Plan, run: Run): string {
+  const { wire, conduit } = labelOf(plan, run);
+  return `${wire}${conduit}`;
+}

@@ -1,4 +1,4 @@
-import { first } from '../wiring';
+import { first } from '../lists';
 import { branchOf, deviceOf, isA, isControlMark, letterOf, runsAbove } from './network';
 import { targetOf } from './targets';
 import type { Board, Branch, Breaker, Device, Plan, Supply } from './types';

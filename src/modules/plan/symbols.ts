@@ -1,6 +1,6 @@
 import { PLAIN_OUTLET_AMPS } from '../drawing/symbols';
 import type { Kind, Outlet, Sign } from '../drawing/symbols';
-import { unique } from '../wiring';
+import { unique } from '../lists';
 import { CONDUIT_TYPES, WIRE_TYPES } from './materials';
 import { isPulledTube } from './network';
 import { isLaid, labelOf } from './runs';

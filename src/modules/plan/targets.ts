@@ -1,5 +1,5 @@
 import type { Kind } from '../drawing/symbols';
-import { unique } from '../wiring';
+import { unique } from '../lists';
 import { perPlan } from './memo';
 import { devicesAt, letterOf } from './network';
 import type { Board, Branch, Breaker, Device, Plan, Run } from './types';

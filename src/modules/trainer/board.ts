@@ -1,6 +1,7 @@
 import { layOut } from '../drawing/wiring';
 import type { Layout, Wire } from '../drawing/wiring';
-import { deviceName, terminalId, unique } from '../wiring';
+import { unique } from '../lists';
+import { deviceName, terminalId } from '../wiring';
 import type { Circuit, Terminal } from '../wiring';
 import { wiringWith } from './fit';
 import type { Join } from './fit';

@@ -1,12 +1,5 @@
-import {
-  conductorTotal,
-  first,
-  isSwitch,
-  leastBy,
-  membersOf,
-  netName,
-  poweredDevices,
-} from '../wiring';
+import { first, leastBy } from '../lists';
+import { conductorTotal, isSwitch, membersOf, netName, poweredDevices } from '../wiring';
 import type { Circuit, Role, Terminal, Wiring } from '../wiring';
 import { boardOf } from './board';
 import type { Board, Post } from './board';

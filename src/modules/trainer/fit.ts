@@ -1,4 +1,5 @@
-import { conductorTotal, unique, wiringsOf } from '../wiring';
+import { unique } from '../lists';
+import { conductorTotal, wiringsOf } from '../wiring';
 import type { Circuit, DeviceType, Terminal, Wiring } from '../wiring';
 
 export type Join = readonly [Terminal, Terminal];

@@ -1,4 +1,5 @@
-import { isSwitch, SUPPLY, unique } from '../wiring';
+import { unique } from '../lists';
+import { isSwitch, SUPPLY } from '../wiring';
 import type { Role, Wiring } from '../wiring';
 import { netAt } from './fit';
 import type { Join } from './fit';

@@ -1,4 +1,5 @@
-import { deviceName, devicesOn, isSwitch, ROLE_NAMES, ROLES, unique } from '../wiring';
+import { unique } from '../lists';
+import { deviceName, devicesOn, isSwitch, ROLE_NAMES, ROLES } from '../wiring';
 import type { Circuit, Device, DeviceType, Net, Role, Wiring } from '../wiring';
 
 /** One kind of wire, drawn throughout the circuit. */

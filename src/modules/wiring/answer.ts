@@ -1,4 +1,4 @@
-import { first, leastBy, sum } from './lists';
+import { first, leastBy, sum } from '../lists';
 import { sleeveFor } from './sleeves';
 import { conductorsIn, conductorTotal, jointsIn, wiringsOf } from './solve';
 import { runBetween, touches } from './tree';

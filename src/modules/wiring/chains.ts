@@ -1,4 +1,4 @@
-import { combinations, permutations, unique } from './lists';
+import { combinations, permutations, unique } from '../lists';
 import { placesFrom, runsLinking, treeOf } from './tree';
 import type { Place, Tree } from './tree';
 import type { Circuit, Device, DeviceType } from './types';

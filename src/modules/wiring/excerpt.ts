@@ -1,6 +1,6 @@
+import { unique } from '../lists';
 import { answerTo } from './answer';
 import { isSwitch } from './chains';
-import { unique } from './lists';
 import { deviceName, kindName } from './names';
 import { holdsSupplyOnly } from './solve';
 import { placesFrom, runBetween, treeOf } from './tree';

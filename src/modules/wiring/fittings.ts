@@ -1,3 +1,4 @@
+import { copies } from '../lists';
 import type { Random } from '../random';
 import type { Device } from './types';
 
@@ -51,7 +52,6 @@ function onFrames(units: Fitting[], room: number, random: Random): Fitting[] {
 /** The fittings of one circuit, at no more than `room` places. */
 export function fittingsFor(recipe: Recipe, room: number, random: Random): Fitting[] {
   const count = (range: Range = [0, 0]) => random.int(...range);
-  const times = <T>(length: number, value: T) => Array.from({ length }, () => value);
   const threeWays = count(recipe.threeWays);
   const groups = random.shuffle(GROUPS.slice(0, threeWays + count(recipe.singles)));
   const twoLamps = random.sample(groups, count(recipe.secondLamps));
@@ -59,10 +59,10 @@ export function fittingsFor(recipe: Recipe, room: number, random: Random): Fitti
 
   const switches = groups.flatMap((group, at): Fitting[] => {
     if (at < threeWays) {
-      const fourWays = times<Fitting>(at ? 0 : count(recipe.fourWays), [
+      const fourWays = copies<Fitting>(at ? 0 : count(recipe.fourWays), [
         { type: 'switch4way', group },
       ]);
-      return [...times<Fitting>(2, [{ type: 'switch3way', group }]), ...fourWays];
+      return [...copies<Fitting>(2, [{ type: 'switch3way', group }]), ...fourWays];
     }
     const pilot = random.pick<Fitting>([
       [{ type: 'pilotAlways' }],
@@ -72,7 +72,7 @@ export function fittingsFor(recipe: Recipe, room: number, random: Random): Fitti
     return [[{ type: 'switch', group }, ...(at === pilotAt ? pilot : [])]];
   });
   const loads = groups.flatMap((group, at): Fitting[] => {
-    if (twoLamps.includes(group)) return times(2, [{ type: 'load', group }]);
+    if (twoLamps.includes(group)) return copies(2, [{ type: 'load', group }]);
     const isFan = at >= threeWays && at > 0 && random.chance(0.25);
     return [[{ type: 'load', group, ...(isFan && { name: '換気扇' }) }]];
   });
@@ -81,10 +81,10 @@ export function fittingsFor(recipe: Recipe, room: number, random: Random): Fitti
   const earthed = random.chance(recipe.earth ?? 0) ? outlets : 0;
   const alone = [
     ...loads,
-    ...times<Fitting>(earthed, [{ type: 'outlet', earthWire: true }]),
-    ...times<Fitting>(Number(random.chance(recipe.feed ?? 0)), [{ type: 'onwardFeed' }]),
+    ...copies<Fitting>(earthed, [{ type: 'outlet', earthWire: true }]),
+    ...copies<Fitting>(Number(random.chance(recipe.feed ?? 0)), [{ type: 'onwardFeed' }]),
   ];
-  const onWalls = [...switches, ...times<Fitting>(outlets - earthed, [{ type: 'outlet' }])];
+  const onWalls = [...switches, ...copies<Fitting>(outlets - earthed, [{ type: 'outlet' }])];
   const fittings = [...alone, ...onFrames(onWalls, room - alone.length, random)];
   const suits = fittings.length <= room && fittings.length > (room - 1) / 2 - 1;
   return suits ? fittings : fittingsFor(recipe, room, random);

@@ -1,5 +1,5 @@
+import { unique } from '../lists';
 import { createRandom } from '../random';
-import { unique } from './lists';
 import type { Circuit, Device, DeviceType, Run } from './types';
 
 // Circuits for tests.

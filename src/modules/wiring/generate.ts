@@ -1,7 +1,7 @@
+import { leastBy, sumOf } from '../lists';
 import type { Random } from '../random';
 import { fittingsFor } from './fittings';
 import type { Fitting, Recipe } from './fittings';
-import { leastBy } from './lists';
 import { holdsSupplyOnly, solve } from './solve';
 import { treeOf } from './tree';
 import type { Place } from './tree';
@@ -17,7 +17,7 @@ function dealOut(fittings: Fitting[], boxCount: number, random: Random): Fitting
   random.shuffle(fittings).forEach((fitting, dealt) => {
     const open = hands.filter(hand => hand.length < MOST_BESIDE_A_BOX);
     const homes = open.filter(hand => hand.some(other => related(fitting, other)));
-    const owed = hands.reduce((total, hand) => total + Math.max(0, 2 - hand.length), 0);
+    const owed = sumOf(hands, hand => Math.max(0, 2 - hand.length));
     const goesHome = homes.length && fittings.length - dealt > owed && random.chance(0.45);
     random.pick(goesHome ? homes : leastBy(open, hand => hand.length)).push(fitting);
   });

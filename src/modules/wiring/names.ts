@@ -1,4 +1,5 @@
-import { unique } from './lists';
+import { sizeNumber } from '../electrical';
+import { unique } from '../lists';
 import { devicesOn } from './nets';
 import { sleeveFor } from './sleeves';
 import { farEnd, treeOf } from './tree';
@@ -59,15 +60,12 @@ export function netName({ role, letter }: Pick<Net, 'role' | 'letter'>): string 
 
 export const netNames = (nets: readonly Net[]) => counted(nets.map(netName), '本');
 
-/** 1.6 or 5.5, as a plan prints it. */
-export const sizeFigure = (size: WireSize) => size.replace(/mm2?$/, '');
-
 /** 2.0×1＋1.6×3 */
 export const wiresName = (sizes: readonly WireSize[]) =>
   [...WIRE_SIZES]
     .reverse()
     .filter(size => sizes.includes(size))
-    .map(size => `${sizeFigure(size)}×${sizes.filter(one => one === size).length}`)
+    .map(size => `${sizeNumber(size)}×${sizes.filter(one => one === size).length}`)
     .join('＋');
 
 export const jointWires = ({ runs }: Joint) => wiresName(runs.map(({ size }) => size));

@@ -1,6 +1,6 @@
+import { first, leastBy, neighbours } from '../lists';
 import { isGrouped, membersOf } from './chains';
 import type { Chain, Member } from './chains';
-import { first, leastBy, neighbours } from './lists';
 import { runsLinking } from './tree';
 import type { Tree } from './tree';
 import { ROLES, SUPPLY } from './types';

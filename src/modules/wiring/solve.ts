@@ -1,5 +1,5 @@
+import { first, leastBy, sum, unique } from '../lists';
 import { chainChoices } from './chains';
-import { first, leastBy, sum, unique } from './lists';
 import { isSwitched, netsOf } from './nets';
 import { touches, treeOf } from './tree';
 import type { Circuit, Joint, Run, Wiring } from './types';

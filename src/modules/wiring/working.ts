@@ -1,5 +1,5 @@
+import { unique } from '../lists';
 import { partsFor } from './answer';
-import { unique } from './lists';
 import { counted, destinationName, deviceName, jointWires, netName, partName } from './names';
 import { devicesOn, isSwitched } from './nets';
 import { CRIMP_MARKS } from './sleeves';

@@ -1,9 +1,9 @@
+import { along, bearing, distance } from '../geometry';
 import { labelWidth } from '../label';
 import { group, line, path, place } from '../svg';
 import type { Point, Svg } from '../svg';
 import { caption, captionBeside, LINE_HEIGHT, TEXT_SIZE } from './caption';
 import type { Marking } from './caption';
-import { along, bearing, distance } from './geometry';
 
 const arrow = (from: Point, to: Point, tick = false) => [
   line([from, to]),

@@ -1,7 +1,7 @@
+import { along, distance } from '../geometry';
 import { label } from '../label';
 import { join } from '../svg';
 import type { Point, Svg } from '../svg';
-import { along, distance } from './geometry';
 
 const TOWARDS = {
   above: [0, -1],

@@ -1,6 +1,5 @@
 export * from './arrows';
 export { caption, captionBeside } from './caption';
 export type { Marking, Side } from './caption';
-export { along } from './geometry';
 export * from './marks';
 export * from './parts';

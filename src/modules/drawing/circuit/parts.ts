@@ -1,8 +1,8 @@
+import { along, bearing, distance } from '../geometry';
 import { circle, group, join, PAPER, path, place, rect } from '../svg';
 import type { Point, Svg } from '../svg';
 import { caption, captionBeside } from './caption';
 import type { Marking } from './caption';
-import { along, bearing, distance } from './geometry';
 import { wire } from './marks';
 
 /** Draws a part midway between two points, at any angle, with a lead to each. */

@@ -1,7 +1,8 @@
+import { polar } from '../geometry';
 import { circle, INK, line, lineArt, place, polygon, rect } from '../svg';
 import type { Point, Svg } from '../svg';
 import { CASE_GREY, STEM_WIDTH, tag } from './canvas';
-import { evenMarks, polar, sweep } from './scale';
+import { evenMarks, sweep } from './scale';
 import type { ScaleMark } from './scale';
 
 /** Clockwise round the knob. `size` is the full scale, or for resistance the factor. */

@@ -1,15 +1,10 @@
+import { polar } from '../geometry';
 import { join, line, path, STRESS } from '../svg';
 import type { Point, Svg } from '../svg';
 import { tag } from './canvas';
 
 /** A mark's place along a scale, from 0 at the left to 1 at the right, and its numeral. */
 export type ScaleMark = readonly [share: number, numeral?: string];
-
-/** `degrees` runs clockwise from straight up. */
-export function polar([x, y]: Point, radius: number, degrees: number): Point {
-  const radians = (degrees * Math.PI) / 180;
-  return [x + radius * Math.sin(radians), y - radius * Math.cos(radians)];
-}
 
 /** Equal divisions from 0 to `full`, with a numeral on every `step`th mark. */
 export const evenMarks = (full: number, divisions: number, step: number): ScaleMark[] =>

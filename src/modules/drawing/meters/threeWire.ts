@@ -1,4 +1,4 @@
-import { threeWireVolts } from '../../electrical';
+import { COLOUR_NAMES, CORE_COLOURS, threeWireVolts } from '../../electrical';
 import type { FaultyThreeWire, ThreeWireFault } from '../../electrical';
 import { num } from '../../text';
 import { breakMark, coil, earth, junction, load, voltageArrow, wire } from '../circuit';
@@ -9,12 +9,9 @@ import { SMALL_TEXT, STEM_WIDTH, tag } from './canvas';
 const ROWS = { black: 26, white: 86, red: 146 };
 type Colour = keyof typeof ROWS;
 
-const COLOURS = ['black', 'white', 'red'] as const;
-const NAMES = { black: '黒', white: '白', red: '赤' };
-
 function supplyRow(colour: Colour, fault?: ThreeWireFault): number {
   if (fault === `${colour}Swapped`) return ROWS.white;
-  const swapped = COLOURS.find(other => fault === `${other}Swapped`);
+  const swapped = CORE_COLOURS.find(other => fault === `${other}Swapped`);
   return ROWS[colour === 'white' && swapped ? swapped : colour];
 }
 
@@ -25,11 +22,11 @@ function lines(endX: number, fault?: ThreeWireFault): Svg {
     junction([40, ROWS.white]),
     wire([40, ROWS.white], [15, ROWS.white]),
     earth([15, ROWS.white]),
-    COLOURS.map(colour => {
+    CORE_COLOURS.map(colour => {
       const [from, to] = [supplyRow(colour, fault), ROWS[colour]];
       return [
         wire([40, from], [58, from], [92, to], [endX, to]),
-        tag([104, to - 11], NAMES[colour]),
+        tag([104, to - 11], COLOUR_NAMES[colour]),
         fault === `${colour}Open` && breakMark([74, to], { colour: STRESS }),
       ];
     }),
@@ -53,7 +50,7 @@ export const threeWireGuide = () =>
     reading(150, 'black', 'white'),
     reading(150, 'white', 'red'),
     reading(218, 'black', 'red'),
-    COLOURS.map(colour =>
+    CORE_COLOURS.map(colour =>
       tag([256, ROWS[colour]], `対地 ${threeWireVolts(colour, 'earth')} V`, {
         side: 'right',
         colour: HINT,

@@ -1,3 +1,4 @@
+import { CORE_COLOURS } from '../../electrical';
 import { groundShadow, MATERIALS, shaded } from '../picture';
 import type { Material } from '../picture';
 import { ellipse, group, join, path, rect } from '../svg';
@@ -8,7 +9,6 @@ export interface CableLook {
   cores: 2 | 3;
 }
 
-const CORE_COLOURS = ['black', 'white', 'red'] as const;
 const LENGTH = 170;
 
 function conductor(y: number, stranded: boolean): Svg {

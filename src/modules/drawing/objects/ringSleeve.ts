@@ -1,11 +1,8 @@
+import type { CrimpMark, SleeveSize } from '../../wiring';
 import { label } from '../label';
 import { groundShadow, MATERIALS, shaded } from '../picture';
 import { ellipse, join, path } from '../svg';
 import type { Svg } from '../svg';
-
-export const SLEEVE_SIZES = ['小', '中', '大'] as const;
-export type SleeveSize = (typeof SLEEVE_SIZES)[number];
-export type CrimpMark = '○' | SleeveSize;
 
 const RADIUS: Record<SleeveSize, number> = { 小: 24, 中: 31, 大: 37 };
 const FLARE = 8;

@@ -1,16 +1,17 @@
+import { unique } from '../../lists';
+import { CRIMP_MARKS } from '../../wiring';
+import type { CrimpMark, SleeveSize } from '../../wiring';
 import { label } from '../label';
 import { picture, PICTURE_SIZE } from '../picture';
 import { place } from '../svg';
 import { cableEnd } from './cableEnd';
 import type { CableLook } from './cableEnd';
 import { pushInConnector } from './pushInConnector';
-import { ringSleeve, SLEEVE_SIZES } from './ringSleeve';
-import type { CrimpMark, SleeveSize } from './ringSleeve';
+import { ringSleeve } from './ringSleeve';
 
 // Each set is put in a fixed order, so that equal sets give equal pictures.
 
 const { width: WIDTH, height: HEIGHT } = PICTURE_SIZE;
-const MARK_ORDER: readonly CrimpMark[] = ['○', ...SLEEVE_SIZES];
 
 /** Where one of `count` things stands when they are `step` apart round `centre`. */
 const spaced = (at: number, count: number, centre: number, step: number) =>
@@ -19,7 +20,7 @@ const spaced = (at: number, count: number, centre: number, step: number) =>
 const caption = (x: number, y: number, text: string, size = 32) =>
   label(x, y, text, { size, bold: true });
 
-const byMark = (a: CrimpMark, b: CrimpMark) => MARK_ORDER.indexOf(a) - MARK_ORDER.indexOf(b);
+const byMark = (a: CrimpMark, b: CrimpMark) => CRIMP_MARKS.indexOf(a) - CRIMP_MARKS.indexOf(b);
 
 /** One sleeve of each size, above its size and count. Sizes with none are left out. */
 export function sleeveSet(sleeves: readonly { size: SleeveSize; count: number }[]) {
@@ -42,7 +43,7 @@ export function sleeveSet(sleeves: readonly { size: SleeveSize; count: number }[
 const sizeMarked = (mark: CrimpMark) => (mark === '○' ? '小' : mark);
 
 const tally = (values: readonly string[]) =>
-  [...new Set(values)].map(value => `${value} ${values.filter(one => one === value).length}個`);
+  unique(values).map(value => `${value} ${values.filter(one => one === value).length}個`);
 
 /** Up to seven crimped sleeves, each with its mark, above the count of each size. */
 export function markedSleeves(marks: readonly CrimpMark[]) {

@@ -1,6 +1,6 @@
 import type { Region } from '../../bank';
-import { neighbours } from '../../wiring';
-import { along, bearing, distance } from '../circuit/geometry';
+import { neighbours } from '../../lists';
+import { along, bearing, distance } from '../geometry';
 import type { Point } from '../svg';
 import { towards } from '../symbols';
 import { blankBox, CALLOUT_RADIUS } from './callout';

@@ -1,7 +1,7 @@
 import type { Region } from '../../bank';
+import { sum } from '../../lists';
 import { letterOf, partId, SUPPLY_SYSTEMS, tripsOnLeakage } from '../../plan';
 import type { Board, Branch, Plan } from '../../plan';
-import { sum } from '../../wiring';
 import type { Point } from '../svg';
 import { arrowToLetter, branchMarks, diagramWire, ratingsOf, reachOf, widthOf } from './branch';
 import { lineMark, stackMarks, symbolMark, textMark, titleMark } from './marks';

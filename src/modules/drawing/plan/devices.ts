@@ -1,5 +1,5 @@
+import { sum } from '../../lists';
 import type { Device, LabelSide } from '../../plan';
-import { sum } from '../../wiring';
 import type { Point } from '../svg';
 import { suffixesOf, symbolBox } from '../symbols';
 import type { Side } from '../symbols';

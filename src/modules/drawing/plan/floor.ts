@@ -1,5 +1,5 @@
 import type { Floor, Opening, Room } from '../../plan';
-import { along, bearing, distance } from '../circuit/geometry';
+import { along, bearing, distance } from '../geometry';
 import { group, line, PAPER, path, place, rect } from '../svg';
 import type { Children, Point } from '../svg';
 import { towards } from '../symbols';

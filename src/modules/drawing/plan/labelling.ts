@@ -1,14 +1,14 @@
-import { devicesAt, isA, placeOf } from '../../plan';
+import { neighbours, sum, unique } from '../../lists';
+import { devicesAt, isA, placeOf, runText } from '../../plan';
 import type { Device, LabelSide, Plan, Room, Run } from '../../plan';
-import { neighbours, sum, unique } from '../../wiring';
-import { along, distance } from '../circuit/geometry';
+import { along, distance } from '../geometry';
 import type { Point } from '../svg';
 import { deviceLabelMarks } from './devices';
 import { roomNameMark } from './floor';
 import { letterMark } from './letters';
 import type { Mark } from './marks';
 import { boxOf, centreOf, closed, encloses, grown } from './regions';
-import { pathOf, runLabelMark, runText } from './runs';
+import { pathOf, runLabelMark } from './runs';
 import { marksOf } from './sheet';
 import { cheapest, costOfCovering, covers, obstaclesIn } from './space';
 

@@ -1,6 +1,6 @@
+import { first, unique } from '../../lists';
 import { branchesOf, isControlMark, isFeeder, SUPPLY_SYSTEMS } from '../../plan';
 import type { Branch, Plan } from '../../plan';
-import { first, unique } from '../../wiring';
 import type { Point } from '../svg';
 import { letterMark } from './letters';
 import { lineMark, symbolMark, textMark } from './marks';

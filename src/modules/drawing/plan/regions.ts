@@ -1,5 +1,5 @@
 import type { Region } from '../../bank';
-import { along } from '../circuit/geometry';
+import { along } from '../geometry';
 import type { Point } from '../svg';
 import type { Side } from '../symbols';
 

@@ -1,7 +1,7 @@
-import { deviceOf, labelOf, letterOf } from '../../plan';
+import { first, neighbours } from '../../lists';
+import { deviceOf, letterOf, runText } from '../../plan';
 import type { Plan, Run } from '../../plan';
-import { first, neighbours } from '../../wiring';
-import { distance } from '../circuit/geometry';
+import { distance } from '../geometry';
 import { group } from '../svg';
 import type { Point } from '../svg';
 import { towards, wireLine } from '../symbols';
@@ -18,11 +18,6 @@ export function pathOf(plan: Plan, { from, to, via, arrowTo }: Run): Point[] {
     ? towards(arrowTo, first(onward), LETTER_CLEARANCE)
     : deviceOf(plan, from).at;
   return [start, ...onward];
-}
-
-export function runText(plan: Plan, run: Run): string {
-  const { wire, conduit } = labelOf(plan, run);
-  return `${wire}${conduit}`;
 }
 
 /** Beside an upright stretch of its run, a label reads upwards. */

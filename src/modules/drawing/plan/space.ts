@@ -1,5 +1,5 @@
 import type { Region } from '../../bank';
-import { neighbours } from '../../wiring';
+import { neighbours } from '../../lists';
 import { WALL_THICKNESS } from './marks';
 import type { Mark } from './marks';
 import { boxOf, cuts, grown, overlaps } from './regions';

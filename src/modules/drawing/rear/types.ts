@@ -16,7 +16,6 @@ export interface Terminal {
 
 /** Black comes from the live side, white from the earthed side, and each red goes to a load. */
 export type Colour = 'black' | 'white' | 'red';
-export const COLOUR_NAMES: Record<Colour, string> = { black: '黒', white: '白', red: '赤' };
 
 export interface Lead extends Terminal {
   colour: Colour;

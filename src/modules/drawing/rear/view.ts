@@ -1,9 +1,9 @@
+import { COLOUR_NAMES } from '../../electrical';
 import { label } from '../label';
 import { MATERIALS, picture } from '../picture';
 import { circle, group, INK, PAPER, path, place } from '../svg';
 import type { Point, Svg } from '../svg';
 import { deviceBack, frameBack, HOLE, MODULE_PITCH } from './backs';
-import { COLOUR_NAMES } from './types';
 import type { Colour, ColouredHookup, Lead, Mounted, Terminal } from './types';
 
 const TAG_Y = -121;

@@ -1,4 +1,4 @@
-import { along, distance } from '../circuit/geometry';
+import { along, distance } from '../geometry';
 import { INK, path, polygon } from '../svg';
 import type { Point, Svg } from '../svg';
 

@@ -1,4 +1,5 @@
-import { sizeFigure, unique } from '../../wiring';
+import { sizeNumber } from '../../electrical';
+import { unique } from '../../lists';
 import type { Circuit, Net, Problem, Run } from '../../wiring';
 import { group, lineArt, PAPER, path, rect } from '../svg';
 import type { Point, Svg } from '../svg';
@@ -76,7 +77,7 @@ function sizeWords({ crossings, wiring }: Layout): Svg[] {
     const xs = conductors.map(({ at }) => at[0]);
     const y = Math.max(...conductors.map(({ at }) => at[1]));
     const at: Point = upright ? [Math.min(...xs) - 24, y] : [Math.min(...xs), y + 11];
-    return size ? [word(at, sizeFigure(size))] : [];
+    return size ? [word(at, sizeNumber(size))] : [];
   });
 }
 

@@ -1,4 +1,4 @@
-import { first, leastBy } from '../../wiring';
+import { first, leastBy } from '../../lists';
 import type { Net } from '../../wiring';
 import type { Hub } from './hubs';
 import { COLUMN, ROW, WIDTH } from './metrics';

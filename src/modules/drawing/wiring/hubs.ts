@@ -1,4 +1,5 @@
-import { first, isSwitch, leastBy, sum, unique } from '../../wiring';
+import { first, leastBy, sum, unique } from '../../lists';
+import { isSwitch } from '../../wiring';
 import type { Net, Wiring } from '../../wiring';
 import { ROW } from './metrics';
 import type { Side } from './metrics';

@@ -1,5 +1,6 @@
 import fc from 'fast-check';
-import { jointsIn, neighbours, solve, terminalId } from '../../wiring';
+import { neighbours } from '../../lists';
+import { jointsIn, solve, terminalId } from '../../wiring';
 import { anyCircuit, sketch } from '../../wiring/fixtures';
 import { viewOf } from '../svg';
 import { layOut, wiringDiagram } from '.';

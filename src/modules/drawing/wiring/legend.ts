@@ -1,4 +1,5 @@
-import { ROLE_NAMES, unique } from '../../wiring';
+import { unique } from '../../lists';
+import { ROLE_NAMES } from '../../wiring';
 import type { Role } from '../../wiring';
 import { path } from '../svg';
 import type { Children, Point } from '../svg';

@@ -1,4 +1,5 @@
-import { neighbours, terminalId, unique } from '../../wiring';
+import { neighbours, unique } from '../../lists';
+import { terminalId } from '../../wiring';
 import type { DeviceType, Member, Net, Terminal, Wiring } from '../../wiring';
 import type { Point } from '../svg';
 import { COLUMN, FAR, NEAR, ROW } from './metrics';

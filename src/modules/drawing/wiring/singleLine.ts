@@ -1,14 +1,7 @@
 import type { Figure } from '../../course';
-import {
-  deviceName,
-  PILOT_MODES,
-  placesFrom,
-  runBetween,
-  sizeFigure,
-  sum,
-  treeOf,
-  unique,
-} from '../../wiring';
+import { sizeNumber } from '../../electrical';
+import { sum, unique } from '../../lists';
+import { deviceName, PILOT_MODES, placesFrom, runBetween, treeOf } from '../../wiring';
 import type { Circuit, Device, DeviceType, Place, Problem } from '../../wiring';
 import { lineArt, path, place } from '../svg';
 import type { Point, Svg } from '../svg';
@@ -144,7 +137,7 @@ export function singleLineFigure(circuit: Circuit, problem?: Problem): Figure {
       words: [
         signs.map(({ words }) => words),
         isFeed && word(outwards ? [to[0] + outwards * 38, to[1]] : [TRUNK, to[1] + 17], '他の負荷'),
-        isThick && word(sizeAt, `VVF${sizeFigure(one.feed.size)}`),
+        isThick && word(sizeAt, `VVF${sizeNumber(one.feed.size)}`),
       ],
     };
   });

@@ -1,4 +1,4 @@
-import { first, leastBy, sum, unique } from '../../wiring';
+import { first, leastBy, sum, unique } from '../../lists';
 import type { Net } from '../../wiring';
 import { ROW } from './metrics';
 import type { Side } from './metrics';

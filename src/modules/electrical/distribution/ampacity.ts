@@ -63,3 +63,6 @@ export const roundAmpacity = (amps: number) => Math.floor(roundTo(amps + 0.2, 6)
 
 export const deratedAmpacity = (size: ConductorSize, factor: number) =>
   roundAmpacity(BASE_AMPACITY[size] * factor);
+
+/** 1.6 or 5.5, without its unit. */
+export const sizeNumber = (size: ConductorSize) => size.replace(/mm2?$/, '');

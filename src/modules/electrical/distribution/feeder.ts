@@ -1,3 +1,4 @@
+import { sum } from '../../lists';
 import { roundTo } from '../../text';
 
 /** 電技解釈 第148条. */
@@ -25,8 +26,7 @@ function motorFactorFor(motorA: number, otherA: number) {
 /** `wireA` is the least allowable current that the feeder may have. */
 export function feederDesign({ motorsA, othersA, demandPercent }: FeederLoads) {
   // Rounded, so that exactly 50 A never tips over the boundary in floating point.
-  const demanded = (ratings: readonly number[]) =>
-    roundTo((ratings.reduce((total, amps) => total + amps, 0) * demandPercent) / 100, 6);
+  const demanded = (ratings: readonly number[]) => roundTo((sum(ratings) * demandPercent) / 100, 6);
   const motorA = demanded(motorsA);
   const otherA = demanded(othersA);
   const motorFactor = motorFactorFor(motorA, otherA);

@@ -1,3 +1,5 @@
+import { sumOf } from '../../lists';
+
 /** Every load here is resistive, and `wireOhm` is the resistance of one wire. */
 
 /** One value for each side of a single-phase three-wire line's neutral. */
@@ -12,7 +14,7 @@ export interface LineSection {
 export const wireOhmOver = (lengthM: number, ohmPerKm: number) => (ohmPerKm * lengthM) / 1000;
 
 const lossIn = (wireOhm: number, wireCurrents: readonly number[]) =>
-  wireCurrents.reduce((loss, amps) => loss + wireOhm * amps ** 2, 0);
+  sumOf(wireCurrents, amps => wireOhm * amps ** 2);
 
 export const twoWireDrop = (wireOhm: number, amps: number) => 2 * wireOhm * amps;
 
@@ -21,13 +23,13 @@ export const twoWireLoss = (wireOhm: number, amps: number) => lossIn(wireOhm, [a
 /** Sections run from the supply outwards. Each carries its own load and all those beyond it. */
 export function sectionedLine<Section extends LineSection>(sections: readonly Section[]) {
   const flows = sections.map((section, at) => {
-    const amps = sections.slice(at).reduce((total, { loadA }) => total + loadA, 0);
+    const amps = sumOf(sections.slice(at), ({ loadA }) => loadA);
     return { ...section, amps, drop: twoWireDrop(section.wireOhm, amps) };
   });
   return {
     flows,
-    drop: flows.reduce((total, { drop }) => total + drop, 0),
-    loss: flows.reduce((total, { wireOhm, amps }) => total + twoWireLoss(wireOhm, amps), 0),
+    drop: sumOf(flows, ({ drop }) => drop),
+    loss: sumOf(flows, ({ wireOhm, amps }) => twoWireLoss(wireOhm, amps)),
   };
 }
 

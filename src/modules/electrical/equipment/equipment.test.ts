@@ -8,7 +8,7 @@ import {
   thinnestCordFor,
   tripBandName,
   tripBandOf,
-  WIRE_TYPES,
+  WIRE_CODES,
 } from '.';
 
 describe('wires', () => {
@@ -20,7 +20,7 @@ describe('wires', () => {
     for (const code of codes) expect(insulatingMaterialOf(code).mostC).toBe(mostC);
   });
 
-  test.each(Object.entries(WIRE_TYPES))(
+  test.each(Object.entries(WIRE_CODES))(
     '%s is a cable only if its name says so',
     (code, { name }) => {
       expect(isCable(code)).toBe(name.includes('シースケーブル'));

@@ -1,3 +1,4 @@
+export * from './conduits';
 export * from './cords';
 export * from './motors';
 export * from './tripTimes';

@@ -37,8 +37,8 @@ const CABLES = {
   },
 } satisfies Record<string, WireType>;
 
-export const WIRE_TYPES = { ...INSULATED_WIRES, ...CABLES };
-export type WireCode = keyof typeof WIRE_TYPES;
+export const WIRE_CODES = { ...INSULATED_WIRES, ...CABLES };
+export type WireCode = keyof typeof WIRE_CODES;
 
 /** A cable has a sheath over its insulation (第9条), and only cable may be buried (第120条). */
 export const isCable = (code: WireCode) => code in CABLES;
@@ -46,4 +46,7 @@ export const isCable = (code: WireCode) => code in CABLES;
 export const isOverheadWire = (code: WireCode) => code === 'OW' || code === 'DV';
 
 export const insulatingMaterialOf = (code: WireCode) =>
-  INSULATING_MATERIALS[WIRE_TYPES[code].insulation];
+  INSULATING_MATERIALS[WIRE_CODES[code].insulation];
+
+export const CORE_COLOURS = ['black', 'white', 'red'] as const;
+export const COLOUR_NAMES = { black: '黒', white: '白', red: '赤' };

@@ -1,9 +1,11 @@
+import { CONDUIT_NAMES } from '../equipment';
+
 /** The longest span between supports, in metres, and the article of the 電技解釈 that sets it. */
 export const SUPPORT_SPANS = {
   cabtyre: { name: 'キャブタイヤケーブル', mostM: 1, article: 164 },
   showWindowCord: { name: 'ショウウィンドー内のコード', mostM: 1, article: 172 },
   neonWire: { name: 'ネオン電線', mostM: 1, article: 186 },
-  resinConduit: { name: '硬質ポリ塩化ビニル電線管', mostM: 1.5, article: 158 },
+  resinConduit: { name: CONDUIT_NAMES.VE, mostM: 1.5, article: 158 },
   cable: { name: '通常のケーブル工事', mostM: 2, article: 164 },
   insulator: { name: 'がいし引き工事の電線', mostM: 2, article: 157 },
   lightingDuct: { name: 'ライティングダクト', mostM: 2, article: 165 },

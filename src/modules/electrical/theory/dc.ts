@@ -1,8 +1,9 @@
+import { sum } from '../../lists';
 import { KJ_PER_KWH, WATER_SPECIFIC_HEAT } from './constants';
 import { deduce, product } from './deduce';
 import type { Known } from './deduce';
 
-export const inSeries = (ohms: number[]) => ohms.reduce((sum, one) => sum + one, 0);
+export const inSeries = (ohms: number[]) => sum(ohms);
 
 export const inParallel = (ohms: number[]) => 1 / inSeries(ohms.map(one => 1 / one));
 

@@ -1,3 +1,4 @@
+import { unique } from '../../lists';
 import { solveLinear } from './linear';
 
 /** 0 Ω is a wire or a closed switch, and Infinity an open one. A source's `from` is its + pole. */
@@ -21,7 +22,7 @@ const across = (from: string, to: string): Terms => [
  * floating part, or the current in one of two parallel wires.
  */
 export function solveNetwork(branches: readonly NetworkBranch[]) {
-  const nodes = [...new Set(branches.flatMap(({ from, to }) => [from, to]))];
+  const nodes = unique(branches.flatMap(({ from, to }) => [from, to]));
   const unknowns = [...nodes, ...branches];
 
   function weightsOf(terms: Terms): number[] {

@@ -1,3 +1,4 @@
+import { sumOf } from '../../lists';
 import { seriesLaws } from './ac';
 import type { AcQuantity } from './ac';
 import { deduce, product } from './deduce';
@@ -71,6 +72,6 @@ export function afterBreak({ connection, lineVolts, ohms, cut }: BrokenLoad) {
     amps,
     volts: (from: string, to: string) =>
       Math.hypot(...components.map(({ network }) => network.volts(from, to))),
-    totalWatts: arms.reduce((sum, arm) => sum + amps(arm) ** 2 * ohms, 0),
+    totalWatts: sumOf(arms, arm => amps(arm) ** 2 * ohms),
   };
 }

@@ -1,11 +1,11 @@
 import { BELL_CIRCUIT } from '../../../electrical';
+import { first } from '../../../lists';
 import { deviceOf, isA, labelOf, supplyAt } from '../../../plan';
-import { first } from '../../../wiring';
 import { numericOptions } from '../../numeric';
 import type { Outcome } from '../../numeric';
-import { crossed } from '../equipment/crossed';
-import { bellCircuitFigure } from './figures';
+import { crossedBlanks } from '../shared/crossed';
 import { inTenths } from './choices';
+import { bellCircuitFigure } from './figures';
 import type { Asking, Mix, Posed, Spot } from './onPlan';
 import { ofRuns } from './runs';
 
@@ -48,7 +48,7 @@ const wire = (): Posed => ({
 
 const both = (): Posed => ({
   stem: `小勢力回路の最大使用電圧の上限と，軟銅線の直径の下限の組合せは。${FIXED_WIRE}`,
-  ...crossed(
+  ...crossedBlanks(
     { right: mostV, wrong: 36, slip: UNLICENSED },
     { right: leastWireMm, wrong: 1.6, slip: INDOOR_WIRE },
     '電圧も太さも，小勢力回路の限度である。',

@@ -5,11 +5,11 @@ import type { Branch, Plan } from '../../../plan';
 import { numericOptions } from '../../numeric';
 import type { Outcome } from '../../numeric';
 import { receptacleRange } from '../distribution/tables';
-import { crossed } from '../equipment/crossed';
 import { soundBranchesFigure } from '../installation/boardFigures';
-import type { Asking, Reader } from './onPlan';
-import { roomAt } from './sheet';
+import { crossedBlanks } from '../shared/crossed';
 import { oddOneAmong } from './choices';
+import type { Asking, Reader } from './onPlan';
+import { roomNameAt } from './sheet';
 
 const SOURCE = '電技解釈 第149条';
 const ORDINARY = 'で，電動機だけに至る分岐回路の特例は用いないもの';
@@ -37,7 +37,7 @@ function limitOn(plan: Plan, { letter }: Branch) {
   return {
     mostA,
     proviso: `\nただし，この回路につながる器具は平面図のとおり${feedsMachine ? ORDINARY : ''}とする。`,
-    found: `回路 ${letter} は，${roomAt(plan, plain.at)}のコンセントに至る。電流の傍記がないので，定格は ${PLAIN_OUTLET_AMPS} A である。`,
+    found: `回路 ${letter} は，${roomNameAt(plan, plain.at)}のコンセントに至る。電流の傍記がないので，定格は ${PLAIN_OUTLET_AMPS} A である。`,
     verdict: `${PLAIN_OUTLET_AMPS} A のコンセントをつなげる配線用遮断器は，${mostA} A までである。`,
   };
 }
@@ -120,7 +120,7 @@ export const breakerElements = ofBranchBreakers((plan, branch) => {
     blank: 'label',
     pose: () => ({
       stem: `${breakerOf(branch)}で，極数・素子数と，定格電流の上限の組合せは。${limit.proviso}`,
-      ...crossed(
+      ...crossedBlanks(
         { right: '2極2素子', wrong: '2極1素子', slip: '2極1素子は 100 V の回路専用である。' },
         { right: limit.mostA, wrong: 30, slip: tooLarge(30) },
         '両方の極に素子があり，定格電流もコンセントに合う。',

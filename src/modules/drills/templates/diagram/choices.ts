@@ -1,5 +1,5 @@
 import type { Option } from '../../../course';
-import { first } from '../../../wiring';
+import { first } from '../../../lists';
 import { numericOptions } from '../../numeric';
 import type { Outcome } from '../../numeric';
 

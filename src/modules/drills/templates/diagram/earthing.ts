@@ -19,7 +19,7 @@ import {
 } from '../../../plan';
 import type { Board, Device, Plan, SupplyPoint } from '../../../plan';
 import { numericOptions } from '../../numeric';
-import { crossed } from '../equipment/crossed';
+import { crossedBlanks } from '../shared/crossed';
 import { earthLimitsFigure } from './figures';
 import type { Mix, Posed, Reader, Spot } from './onPlan';
 import { supplyName } from './sheet';
@@ -179,7 +179,7 @@ export const earthWire = ofEarths(({ resistance, verdict }) => {
   const wire = { right, wrong: '2.0', slip: `接地線は，直径 ${right} mm あれば足りる。` };
   return {
     stem: '箇所の接地工事で，接地線（軟銅線）の直径の下限と，接地抵抗値の上限の組合せは。',
-    ...crossed(
+    ...crossedBlanks(
       wire,
       resistance,
       `接地線は ${right} mm 以上。${verdict}`,

@@ -8,8 +8,8 @@ import {
 import { supplyAt } from '../../../plan';
 import { numericOptions } from '../../numeric';
 import { protectionName } from '../distribution/tables';
-import { crossed } from '../equipment/crossed';
-import { MAY_OMIT, NO_SETUP, oddOneOut } from '../installation/judged';
+import { crossedBlanks } from '../shared/crossed';
+import { MAY_OMIT, NO_SETUP, oddOneOut } from '../shared/judged';
 import { outbuildingFigure } from './figures';
 import type { Reader } from './onPlan';
 
@@ -69,7 +69,7 @@ export const entranceSwitch: Reader = ({ plan, target }) => {
       asks: 'pair',
       pose: () => ({
         stem: `${lead}${home}側の配線用遮断器の定格電流と，${outbuilding.name}までの電路の長さの，上限の組合せは。${proviso}`,
-        ...crossed(
+        ...crossedBlanks(
           { right: mostA, wrong: 30, slip: '30 A で保護された回路からでは，省略できない。' },
           { right: ENTRANCE_SWITCH_FREE_M, wrong: SHARED_OUTDOOR_RUN_M, slip: OUTDOOR_SLIP },
           '定格電流も長さも，省略できる限度である。',

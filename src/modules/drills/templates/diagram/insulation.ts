@@ -1,11 +1,11 @@
 import { insulationBandOf, LEAST_INSULATION_MEGOHMS, MOST_LEAKAGE_MA } from '../../../electrical';
+import { keysOf } from '../../../lists';
 import { SUPPLY_SYSTEMS, supplyAt } from '../../../plan';
 import type { Supply } from '../../../plan';
 import type { Outcome } from '../../numeric';
-import { crossed } from '../equipment/crossed';
 import { BAND_WORDS } from '../inspection/circuits';
 import { threeWireFigure } from '../inspection/figures';
-import { keysOf } from '../installation/keys';
+import { crossedBlanks } from '../shared/crossed';
 import { inTenths } from './choices';
 import type { Reader, Spot } from './onPlan';
 import { supplyName } from './sheet';
@@ -74,7 +74,7 @@ export const voltageAndInsulation: Reader = spot =>
     about: supply,
     pose: () => ({
       stem: '回路の対地電圧と，絶縁抵抗値の下限の組合せは。',
-      ...crossed(
+      ...crossedBlanks(
         { right: voltsToEarth, wrong: voltsToEarth === 100 ? 200 : 100, slip: toEarth },
         { right: megohms, wrong: megohms === lowToEarth ? highToEarth : lowToEarth, slip: verdict },
         '対地電圧も，その区分の下限も合う。',

@@ -1,11 +1,11 @@
 import * as v from 'valibot';
 import { isReadable, planView } from '../../../drawing/plan';
+import { unique } from '../../../lists';
 import { calloutOf, targetOf, targetsOf } from '../../../plan';
 import type { Blank, Plan, Target } from '../../../plan';
 import { createRandom } from '../../../random';
 import type { Random } from '../../../random';
 import { circled } from '../../../text';
-import { unique } from '../../../wiring';
 import type { Draft } from '../../draft';
 import { defineTemplate } from '../../template';
 import type { Setting } from '../../template';

@@ -3,18 +3,17 @@ import {
   isCable,
   isOverheadWire,
   LAMP_CORD,
-  WIRE_TYPES,
+  WIRE_CODES,
 } from '../../../electrical';
 import type { WireCode } from '../../../electrical';
+import { first, keysOf } from '../../../lists';
 import { labelOf, supplyAt } from '../../../plan';
 import type { Plan, Run } from '../../../plan';
-import { first } from '../../../wiring';
 import { figureOf } from '../../items';
 import { numericOptions } from '../../numeric';
 import type { Outcome } from '../../numeric';
-import { crossed } from '../equipment/crossed';
 import { wireAndCableFigure } from '../equipment/figures';
-import { keysOf } from '../installation/keys';
+import { crossedBlanks } from '../shared/crossed';
 import { oddOneAmong } from './choices';
 import type { Asking, Reader } from './onPlan';
 import { ofRuns } from './runs';
@@ -51,7 +50,7 @@ const WIRE_FORMS = [
 ];
 
 function wireOption(code: WireCode, byName: boolean) {
-  const { name } = WIRE_TYPES[code];
+  const { name } = WIRE_CODES[code];
   const flaw = isOverheadWire(code)
     ? '空中に張る電線で，シースがない'
     : 'シースがなく，管に収めても使えない';
@@ -130,7 +129,7 @@ export const lampCord: Reader = ({ plan, target, item }) => {
       asks: 'cord',
       pose: mix => ({
         stem: '器具で，白熱電球をつり下げる電球線の種類と，断面積の下限の組合せは。\nただし，乾燥した屋内とする。',
-        ...crossed(
+        ...crossedBlanks(
           {
             right: first(mix(allowed)),
             wrong: first(mix(barred)),

@@ -1,5 +1,5 @@
 import type { Sign } from '../../../drawing/symbols';
-import { keysOf } from '../installation/keys';
+import { keysOf } from '../../../lists';
 import { symbolTeaching } from './families';
 import type { SymbolReader } from './families';
 

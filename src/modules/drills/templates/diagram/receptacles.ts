@@ -4,7 +4,8 @@ import type { Kind } from '../../../drawing/symbols';
 import { isA } from '../../../plan';
 import type { Device } from '../../../plan';
 import { pictured } from '../../items';
-import { crossed } from '../equipment/crossed';
+import { crossedBlanks } from '../shared/crossed';
+import { publishedPaper } from '../shared/sources';
 import { objectFigure, SYMBOL_SOURCE } from './families';
 import { mountingsFigure, singlePhaseFacesFigure } from './figures';
 import type { Asking, Reader, Spot } from './onPlan';
@@ -77,7 +78,7 @@ export const rating = ofReceptacles(({ amps, volts, seen, words }) => {
       about: `${amps}/${volts}`,
       pose: () => ({
         stem: 'コンセントの定格電流と定格電圧の組合せは。',
-        ...crossed(
+        ...crossedBlanks(
           current,
           voltage,
           '電流も電圧も，傍記の決まりに合う。',
@@ -167,7 +168,7 @@ export const bladePattern = ofReceptacles(socket => {
         ],
         remember: `単相は，縦の穴が 125 V，横の穴が 250 V。${UNRATED}`,
         explanationFigure: outlet.poles || outlet.lock ? undefined : singlePhaseFacesFigure(outlet),
-        source: '電気技術者試験センター 公表問題・解答（2019年下期～2024年下期）',
+        source: publishedPaper('2019年下期～2024年下期'),
       }),
     },
   ];

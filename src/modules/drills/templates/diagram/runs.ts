@@ -1,14 +1,14 @@
 import type { Item } from '../../../course';
 import { isStranded } from '../../../electrical';
-import { CONDUIT_TYPES, isLaid, labelOf, supplyAt, WIRE_TYPES } from '../../../plan';
+import { sizeNumber } from '../../../electrical/distribution';
+import { first } from '../../../lists';
+import { CONDUIT_TYPES, isLaid, labelOf, runText, supplyAt, WIRE_TYPES } from '../../../plan';
 import type { Run } from '../../../plan';
-import { first } from '../../../wiring';
-import { sizeNumber } from '../distribution/tables';
-import { crossed } from '../equipment/crossed';
+import { crossedBlanks } from '../shared/crossed';
 import { objectFigure, SYMBOL_SOURCE } from './families';
 import { COMPARED_LINES, lineStylesFigure } from './figures';
 import type { Asking, Reader, Spot } from './onPlan';
-import { printedBeside, showsItsDashes, whereIs } from './sheet';
+import { showsItsDashes, whereIs } from './sheet';
 import { nameChoices, rivalsOf } from './symbols';
 
 export const ofRuns =
@@ -52,7 +52,7 @@ export const lineStyle = ofRuns((spot, run) => {
 const wireTeaching = (spot: Spot, run: Run, entry: Item) => ({
   point: '線に添えた文字は，電線の種類，太さ，心線の数の順に読む。',
   working: [
-    `線に添えた「${printedBeside(spot.plan, run)}」のうち，先頭の ${run.wire} が電線の種類である。`,
+    `線に添えた「${runText(spot.plan, run)}」のうち，先頭の ${run.wire} が電線の種類である。`,
     `${run.wire} は ${entry.name}で，${entry.use}`,
   ],
   remember:
@@ -102,7 +102,12 @@ export const wireSize = ofRuns((spot, run) => {
       about: printed,
       pose: () => ({
         stem: `部分の「${printed}」が表す電線は。`,
-        ...crossed(thickness, build, '太さの単位も電線の種類も合う。', (a, b) => `${a} の${b}`),
+        ...crossedBlanks(
+          thickness,
+          build,
+          '太さの単位も電線の種類も合う。',
+          (a, b) => `${a} の${b}`,
+        ),
         ...wireTeaching(spot, run, spot.item(symbol)),
         working: [build.slip, thickness.slip],
         remember:
@@ -165,7 +170,7 @@ export const conduitSize = ofRuns((spot, run) => {
         const { name, look } = first(mix(tubes));
         return {
           stem: `部分の ${printed} が表す管の太さと種類は。`,
-          ...crossed(
+          ...crossedBlanks(
             diameter,
             { right: entry.name, wrong: name, slip: `${name}の記号は，${look}。` },
             entry.clue,

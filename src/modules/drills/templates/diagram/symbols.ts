@@ -1,5 +1,5 @@
 import type { Item, Option } from '../../../course';
-import { distance } from '../../../drawing/circuit/geometry';
+import { distance } from '../../../drawing/geometry';
 import { placeOf, symbolsOf, targetsOf } from '../../../plan';
 import type { Target } from '../../../plan';
 import { notationOf, pictured } from '../../items';

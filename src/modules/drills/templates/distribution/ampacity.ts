@@ -6,21 +6,22 @@ import {
   DERATING_BANDS,
   deratingBand,
   isStranded,
+  sizeNumber,
 } from '../../../electrical/distribution';
 import type { ConductorSize } from '../../../electrical/distribution';
 import type { Draft } from '../../draft';
 import { numericOptions } from '../../numeric';
 import type { Outcome } from '../../numeric';
 import { defineTemplate } from '../../template';
+import { positive } from '../shared/givens';
+import { SOURCES } from '../shared/sources';
 import { framed, gridSketch } from './figures/grid';
-import { amps, conductorSize, positive, wholeCount } from './quantities';
-import { SOURCES } from './sources';
+import { amps, conductorSize, wholeCount } from './quantities';
 import {
   ampacityTable,
   bandName,
   factorText,
   sizeHeading,
-  sizeNumber,
   SOLID_SIZES,
   STRANDED_SIZES,
 } from './tables';

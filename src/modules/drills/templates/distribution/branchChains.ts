@@ -15,12 +15,13 @@ import type {
 import type { Random } from '../../../random';
 import type { Draft } from '../../draft';
 import { defineTemplate } from '../../template';
+import { positive } from '../shared/givens';
+import { pickedBy } from '../shared/pickedBy';
+import { SOURCES } from '../shared/sources';
 import { chainFigure } from './figures/branch';
 import type { Chain } from './figures/branch';
 import { framed, gridSketch } from './figures/grid';
-import { oddOneOut } from './oddOneOut';
-import { amps, conductorSize, positive, wholeCount } from './quantities';
-import { SOURCES } from './sources';
+import { amps, conductorSize, wholeCount } from './quantities';
 import { branchTable, protectionName, receptacleRange } from './tables';
 
 const WIRES: ConductorSize[] = ['1.6mm', '2.0mm', '2.6mm', '5.5mm2', '8mm2', '14mm2'];
@@ -114,7 +115,7 @@ interface Form {
 }
 
 function askChains(chains: Chain[], { wantLawful, bySymbol }: Form): Draft {
-  const { odd, options } = oddOneOut(
+  const { odd, options } = pickedBy(
     chains,
     one => isLawful(one) === wantLawful,
     one => ({

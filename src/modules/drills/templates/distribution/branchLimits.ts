@@ -7,8 +7,8 @@ import {
 } from '../../../electrical/distribution';
 import type { BranchRule } from '../../../electrical/distribution';
 import { defineTemplate } from '../../template';
+import { positive } from '../shared/givens';
 import { branchTeaching } from './branchChains';
-import { positive } from './quantities';
 import { protectionName, receptacleRange } from './tables';
 
 const PARTS = {

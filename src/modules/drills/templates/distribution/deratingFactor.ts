@@ -3,10 +3,11 @@ import { DERATING_BANDS, deratingBand } from '../../../electrical/distribution';
 import type { DeratingBand } from '../../../electrical/distribution';
 import type { Random } from '../../../random';
 import { defineTemplate } from '../../template';
+import { positive } from '../shared/givens';
+import { pickedBy } from '../shared/pickedBy';
+import { SOURCES } from '../shared/sources';
 import { framed, gridSketch } from './figures/grid';
-import { oddOneOut } from './oddOneOut';
-import { positive, wholeCount } from './quantities';
-import { SOURCES } from './sources';
+import { wholeCount } from './quantities';
 import { bandName, deratingTable, factorText } from './tables';
 
 const skill = 'derating-factors';
@@ -52,7 +53,7 @@ const pairsTemplate = (id: string, wantRight: boolean) =>
       return { raceway: random.pick(raceway.options), pairs };
     },
     ask(givens) {
-      const { odd, options } = oddOneOut(
+      const { odd, options } = pickedBy(
         givens.pairs,
         ({ wires, factor }) => (deratingBand(wires).factor === factor) === wantRight,
         ({ wires, factor }) => ({
@@ -79,7 +80,7 @@ export const deratingFactorTemplates = [
       wires: rollWires(random, random.pick(askedBands())),
     }),
     ask(givens) {
-      const { options } = oddOneOut(
+      const { options } = pickedBy(
         askedBands(),
         band => band === deratingBand(givens.wires),
         band => ({

@@ -3,11 +3,12 @@ import { twoWireDrop, wireOhmOver } from '../../../electrical/distribution';
 import { num, roundTo } from '../../../text';
 import { numericOptions } from '../../numeric';
 import { defineTemplate } from '../../template';
+import { positive } from '../shared/givens';
+import { SOURCES } from '../shared/sources';
 import { framed, gridSketch } from './figures/grid';
 import { twoWireSketch } from './figures/twoWire';
-import { amps, metres, positive, volts } from './quantities';
+import { amps, metres, volts } from './quantities';
 import { rollRoute } from './singleLoad';
-import { SOURCES } from './sources';
 import { thinnestAdequate } from './thinnest';
 import { runCondition } from './wireRun';
 

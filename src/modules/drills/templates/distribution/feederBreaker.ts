@@ -5,6 +5,7 @@ import type { Random } from '../../../random';
 import { num } from '../../../text';
 import { numericOptions } from '../../numeric';
 import { defineTemplate } from '../../template';
+import { positive } from '../shared/givens';
 import {
   feederAsking,
   feederLoads,
@@ -13,7 +14,7 @@ import {
   wireStep,
   wrongCases,
 } from './feederCurrent';
-import { amps, positive } from './quantities';
+import { amps } from './quantities';
 
 const skill = 'feeder-design';
 const { breakerPerMotorA, breakerPerWireA } = FEEDER_RULE;

@@ -7,10 +7,11 @@ import type { Draft } from '../../draft';
 import { numericOptions } from '../../numeric';
 import type { Outcome } from '../../numeric';
 import { defineTemplate } from '../../template';
+import { positive } from '../shared/givens';
+import { SOURCES } from '../shared/sources';
 import { feederSketch } from './figures/feeder';
 import { framed, gridSketch } from './figures/grid';
-import { amps, isMultiple, percent, positive } from './quantities';
-import { SOURCES } from './sources';
+import { amps, isMultiple, percent } from './quantities';
 import { feederCases, feederTable } from './tables';
 
 const skill = 'feeder-design';

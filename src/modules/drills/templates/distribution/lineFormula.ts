@@ -10,12 +10,12 @@ import {
   twoWireLoss,
 } from '../../../electrical/distribution';
 import { defineTemplate } from '../../template';
+import { pickedBy } from '../shared/pickedBy';
+import { SOURCES } from '../shared/sources';
 import { framed } from './figures/grid';
 import { threePhaseSketch } from './figures/threePhase';
 import { threeWireSketch } from './figures/threeWire';
 import { twoWireSketch } from './figures/twoWire';
-import { oddOneOut } from './oddOneOut';
-import { SOURCES } from './sources';
 
 const QUANTITIES = ['drop', 'loss'] as const;
 type Quantity = (typeof QUANTITIES)[number];
@@ -113,7 +113,7 @@ export const formulaTemplate = (
         : '電線 1 線の抵抗を r［Ω］';
       const wanted =
         quantity === 'drop' ? `${system.across}の電圧降下［V］` : '配線全体の電力損失［W］';
-      const { options } = oddOneOut(
+      const { options } = pickedBy(
         MEANINGS,
         meaning => meaning.coefficient === coefficient,
         meaning => ({

@@ -3,10 +3,10 @@ import { threeWireLoss, twoWireLoss } from '../../../electrical/distribution';
 import { num } from '../../../text';
 import { numericOptions } from '../../numeric';
 import { defineTemplate } from '../../template';
+import { SOURCES } from '../shared/sources';
 import { comparisonSketch } from './figures/comparison';
 import { framed } from './figures/grid';
 import { amps, ohms, volts, watts } from './quantities';
-import { SOURCES } from './sources';
 import { balancedLine, LOAD_V, rollBalanced } from './threeWireLoss';
 import type { BalancedLine } from './threeWireLoss';
 

@@ -3,10 +3,11 @@ import { neutralCurrent } from '../../../electrical/distribution';
 import { num } from '../../../text';
 import { numericOptions } from '../../numeric';
 import { defineTemplate } from '../../template';
+import { positive } from '../shared/givens';
+import { SOURCES } from '../shared/sources';
 import { framed } from './figures/grid';
 import { LOAD_NAMES, neutralMeterSketch, switchedLoadsSketch } from './figures/threeWire';
-import { amps, bothSides, positive, watts } from './quantities';
-import { SOURCES } from './sources';
+import { amps, bothSides, watts } from './quantities';
 import { neutralStep } from './threeWireDrop';
 
 const skill = 'three-wire-drop';

@@ -6,10 +6,11 @@ import { num } from '../../../text';
 import type { Draft } from '../../draft';
 import { numericOptions } from '../../numeric';
 import { defineTemplate } from '../../template';
+import { positive } from '../shared/givens';
+import { SOURCES } from '../shared/sources';
 import { framed } from './figures/grid';
 import { LOAD_NAMES, threeWireSketch } from './figures/threeWire';
-import { bothSides, isMultiple, ohms, positive, volts, watts } from './quantities';
-import { SOURCES } from './sources';
+import { bothSides, isMultiple, ohms, volts, watts } from './quantities';
 
 const skill = 'open-neutral-voltage';
 const RATED_V = 100;

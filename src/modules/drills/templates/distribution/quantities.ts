@@ -2,6 +2,7 @@ import * as v from 'valibot';
 import { isConductorSize } from '../../../electrical/distribution';
 import type { ConductorSize } from '../../../electrical/distribution';
 import { num, roundTo } from '../../../text';
+import { positive } from '../shared/givens';
 
 const inUnit = (unit: string) => (value: number) => `${num(value)} ${unit}`;
 
@@ -12,7 +13,6 @@ export const ohms = inUnit('Ω');
 export const metres = inUnit('m');
 export const percent = inUnit('%');
 
-export const positive = v.pipe(v.number(), v.gtValue(0));
 export const wholeCount = v.pipe(positive, v.integer());
 export const bothSides = v.strictTuple([positive, positive]);
 export const conductorSize = v.custom<ConductorSize>(

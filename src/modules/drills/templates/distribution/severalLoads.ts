@@ -1,16 +1,18 @@
 import * as v from 'valibot';
 import { sectionedLine, twoWireDrop, twoWireLoss } from '../../../electrical/distribution';
+import { sumOf } from '../../../lists';
 import type { Random } from '../../../random';
 import { num } from '../../../text';
 import type { Draft } from '../../draft';
 import { numericOptions } from '../../numeric';
 import type { Outcome } from '../../numeric';
 import { defineTemplate } from '../../template';
-import { believable } from '../believable';
+import { believable } from '../shared/believable';
+import { positive } from '../shared/givens';
+import { SOURCES } from '../shared/sources';
 import { framed } from './figures/grid';
 import { crossingName, sectionName, twoWireSketch } from './figures/twoWire';
-import { amps, isMultiple, ohms, positive, volts, watts } from './quantities';
-import { SOURCES } from './sources';
+import { amps, isMultiple, ohms, volts, watts } from './quantities';
 import { ohmOf, resistanceSteps, runCondition, runLabels, wireRun } from './wireRun';
 import type { WireRun } from './wireRun';
 
@@ -27,7 +29,7 @@ const LOSS = { name: '損失', of: twoWireLoss, power: '²', unit: watts };
 function summed(given: Sections, { name, of, power, unit }: typeof DROP) {
   const { flows } = sectionedLine(given.map(one => ({ loadA: one.loadA, wireOhm: ohmOf(one) })));
   const sumAt = (current: (flow: (typeof flows)[number]) => number) =>
-    flows.reduce((sum, flow) => sum + of(flow.wireOhm, current(flow)), 0);
+    sumOf(flows, flow => of(flow.wireOhm, current(flow)));
   const shares = flows.map(flow => ({ ...flow, share: of(flow.wireOhm, flow.amps) }));
   const total = sumAt(flow => flow.amps);
   const allA = Math.max(...flows.map(flow => flow.amps));

@@ -10,11 +10,12 @@ import { num } from '../../../text';
 import { numericOptions } from '../../numeric';
 import type { Outcome } from '../../numeric';
 import { defineTemplate } from '../../template';
+import { positive } from '../shared/givens';
+import { SOURCES } from '../shared/sources';
 import { framed } from './figures/grid';
 import { twoWireSketch } from './figures/twoWire';
 import { formulaTemplate } from './lineFormula';
-import { amps, isMultiple, metres, ohms, positive, volts, watts } from './quantities';
-import { SOURCES } from './sources';
+import { amps, isMultiple, metres, ohms, volts, watts } from './quantities';
 import { ohmOf, resistanceSteps, route, runCondition, runLabels } from './wireRun';
 
 const skill = 'drop-single-load';

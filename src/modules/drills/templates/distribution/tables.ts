@@ -6,6 +6,7 @@ import {
   DERATING_BANDS,
   FEEDER_RULE,
   isStranded,
+  sizeNumber,
   TAP_TIERS,
 } from '../../../electrical/distribution';
 import type {
@@ -20,8 +21,6 @@ import { amps, metres, percent } from './quantities';
 /** The sizes whose allowable current a candidate learns, thinnest first. */
 export const SOLID_SIZES: ConductorSize[] = ['1.6mm', '2.0mm', '2.6mm', '3.2mm'];
 export const STRANDED_SIZES: ConductorSize[] = ['2mm2', '3.5mm2', '5.5mm2', '8mm2', '14mm2'];
-
-export const sizeNumber = (size: ConductorSize) => size.replace(/mm2?$/, '');
 
 export const sizeHeading = (sizes: readonly ConductorSize[]) =>
   sizes.some(isStranded) ? '断面積［mm²］' : '直径［mm］';

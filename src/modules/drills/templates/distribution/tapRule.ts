@@ -3,6 +3,7 @@ import {
   conductorLabel,
   deratedAmpacity,
   deratingBand,
+  sizeNumber,
   TAP_TIERS,
   tapLeastAmpacity,
   tapTierOfLength,
@@ -14,13 +15,14 @@ import { num } from '../../../text';
 import { numericOptions } from '../../numeric';
 import type { Outcome } from '../../numeric';
 import { defineTemplate } from '../../template';
-import { believable } from '../believable';
+import { believable } from '../shared/believable';
+import { positive } from '../shared/givens';
+import { pickedBy } from '../shared/pickedBy';
+import { SOURCES } from '../shared/sources';
 import { framed, gridSketch } from './figures/grid';
 import { tapLadderSketch, tapSketch } from './figures/tap';
-import { oddOneOut } from './oddOneOut';
-import { amps, conductorSize, metres, percent, positive } from './quantities';
-import { SOURCES } from './sources';
-import { ampacityTable, sizeNumber } from './tables';
+import { amps, conductorSize, metres, percent } from './quantities';
+import { ampacityTable } from './tables';
 import { thinnestAdequate } from './thinnest';
 
 const skill = 'feeder-tap-rule';
@@ -138,7 +140,7 @@ export const tapRuleTemplates = [
     ask({ feederA, size }) {
       const wireA = cableAmpacity(size);
       const tier = tapTierOfWire(feederA, wireA);
-      const { options } = oddOneOut(
+      const { options } = pickedBy(
         lengthChoices(),
         ({ mostM }) => mostM === tier.mostM,
         ({ mostM, reason }) => ({

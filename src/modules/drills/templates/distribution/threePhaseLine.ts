@@ -12,11 +12,12 @@ import type { Draft } from '../../draft';
 import { numericOptions } from '../../numeric';
 import type { Outcome } from '../../numeric';
 import { defineTemplate } from '../../template';
+import { positive } from '../shared/givens';
+import { SOURCES } from '../shared/sources';
 import { framed } from './figures/grid';
 import { threePhaseSketch } from './figures/threePhase';
 import { formulaTemplate } from './lineFormula';
-import { amps, isMultiple, metres, ohms, positive, volts, watts } from './quantities';
-import { SOURCES } from './sources';
+import { amps, isMultiple, metres, ohms, volts, watts } from './quantities';
 import { ohmOf, resistanceSteps, runCondition, runLabels, wireRun } from './wireRun';
 import type { WireRun } from './wireRun';
 

@@ -7,11 +7,12 @@ import type { Draft } from '../../draft';
 import { numericOptions } from '../../numeric';
 import type { Outcome } from '../../numeric';
 import { defineTemplate } from '../../template';
+import { positive } from '../shared/givens';
+import { SOURCES } from '../shared/sources';
 import { framed } from './figures/grid';
 import { LOAD_NAMES, threeWireSketch } from './figures/threeWire';
 import { formulaTemplate } from './lineFormula';
-import { amps, bothSides, ohms, positive, volts } from './quantities';
-import { SOURCES } from './sources';
+import { amps, bothSides, ohms, volts } from './quantities';
 import { runCondition } from './wireRun';
 
 const skill = 'three-wire-drop';

@@ -5,12 +5,13 @@ import { num } from '../../../text';
 import type { Draft } from '../../draft';
 import { numericOptions } from '../../numeric';
 import { defineTemplate } from '../../template';
-import { believable } from '../believable';
+import { believable } from '../shared/believable';
+import { positive } from '../shared/givens';
+import { SOURCES } from '../shared/sources';
 import { framed } from './figures/grid';
 import { threeWireSketch } from './figures/threeWire';
 import { formulaTemplate } from './lineFormula';
-import { amps, bothSides, isMultiple, ohms, positive, volts, watts } from './quantities';
-import { SOURCES } from './sources';
+import { amps, bothSides, isMultiple, ohms, volts, watts } from './quantities';
 import { neutralStep, rollUnbalanced } from './threeWireDrop';
 import { runCondition } from './wireRun';
 

@@ -1,7 +1,8 @@
 import * as v from 'valibot';
 import { wireOhmOver } from '../../../electrical/distribution';
 import { num } from '../../../text';
-import { metres, ohms, positive } from './quantities';
+import { positive } from '../shared/givens';
+import { metres, ohms } from './quantities';
 
 export const route = v.object({ lengthM: positive, ohmPerKm: positive });
 

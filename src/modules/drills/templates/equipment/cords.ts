@@ -4,8 +4,8 @@ import type { Cord } from '../../../electrical';
 import { numericOptions } from '../../numeric';
 import type { Outcome } from '../../numeric';
 import { defineTemplate } from '../../template';
-import { oddOneOut } from '../distribution/oddOneOut';
-import { say } from '../theory/wording';
+import { pickedBy } from '../shared/pickedBy';
+import { say } from '../shared/wording';
 import { barChart } from './figures';
 
 const SKILL = 'cord-ampacity';
@@ -54,7 +54,7 @@ const thinnestCord = defineTemplate({
       if (cord === thinnest) return say`${amps} A を流せる最も細いコードである`;
       return cord.amps < amps ? say`${amps} A には足りない` : '使えるが最小ではない';
     };
-    const { options } = oddOneOut(
+    const { options } = pickedBy(
       CORDS,
       cord => cord === thinnest,
       cord => ({
@@ -112,7 +112,7 @@ const largestHeater = defineTemplate({
       if (watts > most) return `許容電流 ${cord.amps} A を超える`;
       return watts === largest ? '使えるもののうち最も大きい' : '使えるが最大ではない';
     };
-    const { options } = oddOneOut(
+    const { options } = pickedBy(
       heaters,
       ({ watts }) => watts === largest,
       ({ watts, name }) => ({

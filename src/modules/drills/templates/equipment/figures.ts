@@ -1,18 +1,14 @@
 import type { Figure } from '../../../course';
-import { circle, HINT, line, lineArt, PAPER, path, rect, STRESS } from '../../../drawing';
-import type { Children, Point } from '../../../drawing';
+import { circle, HINT, line, PAPER, path, rect, STRESS } from '../../../drawing';
+import type { Point } from '../../../drawing';
 import { caption, currentArrow, junction } from '../../../drawing/circuit';
+import { sketch } from '../../../drawing/sketch';
 
 const SIZE = 13;
 const FILLS = { plain: '#E9EBED', stressed: '#FBE1DE', copper: '#E3A176', sheath: '#B4BDC4' };
 
 const words = (at: Point, label: string, colour?: string) =>
   caption(at, { label, size: SIZE, colour });
-
-const figure = (alt: string, height: number, ...parts: Children[]): Figure => ({
-  image: lineArt(340, height, parts),
-  alt,
-});
 
 interface Entry {
   name: string;
@@ -38,12 +34,12 @@ export function barChart(title: string, bars: (Entry & { value: number })[]): Fi
       caption([82, y], { ...marking, label: bar.text, side: 'right' }),
     ];
   });
-  return figure(spoken(title, bars), 36 + bars.length * 32, words([170, 16], title), rows);
+  return sketch(spoken(title, bars), 36 + bars.length * 32, words([170, 16], title), rows);
 }
 
 /** Three points on a rising line, each named below it and explained above. */
 export function risingScale(title: string, points: Entry[]): Figure {
-  return figure(
+  return sketch(
     spoken(title, points),
     114,
     words([170, 16], title),
@@ -65,7 +61,7 @@ const core = (x: number) => [
 ];
 
 export const wireAndCableFigure = () =>
-  figure(
+  sketch(
     '断面の比較。絶縁電線は導体と絶縁物だけで，ケーブルはその外側にシースがある',
     136,
     core(58),
@@ -89,7 +85,7 @@ export function polesFigure(poles: number): Figure {
   };
   const sweep = Array.from({ length: 40 }, (_, step) => onRing(step / 20, 67));
   const tip = 1.97;
-  return figure(
+  return sketch(
     `${poles} 極の電動機。磁界は，交流の ${poles / 2} 周期で 1 回転する`,
     152,
     circle(76, 76, 57, { fill: FILLS.plain }),

@@ -1,11 +1,12 @@
 import * as v from 'valibot';
 import { synchronousSpeed } from '../../../electrical';
+import { keysOf } from '../../../lists';
 import type { Random } from '../../../random';
 import { numericOptions } from '../../numeric';
 import type { Outcome } from '../../numeric';
 import { defineTemplate } from '../../template';
-import { keysOf, rowOf } from '../installation/keys';
-import { say } from '../theory/wording';
+import { rowOf } from '../shared/givens';
+import { say } from '../shared/wording';
 import { polesFigure } from './figures';
 
 const SKILL = 'motor-speed';

@@ -1,9 +1,11 @@
 import * as v from 'valibot';
 import { bladePatternOf, PLAIN_OUTLET_AMPS } from '../../../drawing/symbols';
 import type { Outlet } from '../../../drawing/symbols';
+import { keysOf } from '../../../lists';
 import { pictured } from '../../items';
 import { defineTemplate } from '../../template';
-import { keysOf, rowOf } from '../installation/keys';
+import { rowOf } from '../shared/givens';
+import { publishedPaper } from '../shared/sources';
 
 const FACES = {
   plain: {},
@@ -61,7 +63,7 @@ export const receptacleTemplate = defineTemplate({
       point: `${itemOf(plug).name}を選ぶ。`,
       working: [],
       remember: '単相は，縦の穴が 100 V 用，横の穴が 200 V 用。片方に枝やかぎがあれば 20 A。',
-      source: '電気技術者試験センター 公表問題・解答（2019年下期，2021年上期，2024年上期・下期）',
+      source: publishedPaper('2019年下期，2021年上期，2024年上期・下期'),
     };
   },
 });

@@ -1,9 +1,10 @@
 import * as v from 'valibot';
 import { BY_HAND, STAR_START_DIVISORS } from '../../../electrical';
+import { keysOf } from '../../../lists';
 import { numericOptions } from '../../numeric';
 import { defineTemplate } from '../../template';
-import { keysOf, rowOf } from '../installation/keys';
-import { comesTo } from '../theory/wording';
+import { rowOf } from '../shared/givens';
+import { comesTo } from '../shared/wording';
 
 const QUANTITIES = {
   lineAmps: {

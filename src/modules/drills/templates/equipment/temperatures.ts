@@ -3,26 +3,27 @@ import {
   INSULATING_MATERIALS,
   insulatingMaterialOf,
   isOverheadWire,
-  WIRE_TYPES,
+  WIRE_CODES,
 } from '../../../electrical';
 import type { WireCode } from '../../../electrical';
+import { keysOf, unique } from '../../../lists';
 import { numericOptions } from '../../numeric';
 import { defineTemplate } from '../../template';
-import { oddOneOut } from '../distribution/oddOneOut';
-import { keysOf, rowOf } from '../installation/keys';
-import { crossed, FILL_THE_BLANKS } from './crossed';
+import { crossedBlanks, FILL_THE_BLANKS } from '../shared/crossed';
+import { rowOf } from '../shared/givens';
+import { pickedBy } from '../shared/pickedBy';
 import { barChart } from './figures';
 import { fullName } from './wires';
 
 const SKILL = 'insulation-temperature';
 
 const limitOf = (code: WireCode): number => insulatingMaterialOf(code).mostC;
-const indoorWires = () => keysOf(WIRE_TYPES).filter(code => !isOverheadWire(code));
+const indoorWires = () => keysOf(WIRE_CODES).filter(code => !isOverheadWire(code));
 
 /** Each limit, lowest first, with the materials and the wires that have it. */
 export function temperatureClasses() {
   const materials = Object.values(INSULATING_MATERIALS);
-  return [...new Set(materials.map(({ mostC }) => mostC))].map(mostC => ({
+  return unique(materials.map(({ mostC }) => mostC)).map(mostC => ({
     mostC,
     materials: materials.flatMap(one => (one.mostC === mostC ? one.name : [])).join('，'),
     wires: indoorWires()
@@ -57,7 +58,7 @@ const teaching = (...asked: WireCode[]) => ({
 const limit = defineTemplate({
   id: 'temperature-limit',
   skill: SKILL,
-  givens: v.object({ code: rowOf(WIRE_TYPES) }),
+  givens: v.object({ code: rowOf(WIRE_CODES) }),
   roll: random => ({ code: random.pick(indoorWires()) }),
   ask: ({ code }) => ({
     stem: `${fullName(code)}に電流を流し続ける。絶縁物の最高許容温度［℃］は。`,
@@ -81,7 +82,7 @@ const ENDS = { highest: { word: '高い', of: Math.max }, lowest: { word: '低�
 const extreme = defineTemplate({
   id: 'temperature-extreme',
   skill: SKILL,
-  givens: v.object({ end: rowOf(ENDS), codes: v.pipe(v.array(rowOf(WIRE_TYPES)), v.length(4)) }),
+  givens: v.object({ end: rowOf(ENDS), codes: v.pipe(v.array(rowOf(WIRE_CODES)), v.length(4)) }),
   roll(random) {
     const end = random.pick(keysOf(ENDS));
     const key = random.pick(indoorWires());
@@ -93,7 +94,7 @@ const extreme = defineTemplate({
   ask({ end, codes }) {
     const { word, of } = ENDS[end];
     const wanted = of(...codes.map(limitOf));
-    const { odd, options } = oddOneOut(
+    const { odd, options } = pickedBy(
       codes,
       code => limitOf(code) === wanted,
       code => ({ text: fullName(code), reason: verdict(code) }),
@@ -108,7 +109,7 @@ const extreme = defineTemplate({
 });
 
 const guess = v.pipe(
-  v.object({ code: rowOf(WIRE_TYPES), mistakenC: v.number() }),
+  v.object({ code: rowOf(WIRE_CODES), mistakenC: v.number() }),
   v.check(({ code, mistakenC }) => mistakenC !== limitOf(code), 'The mistaken value is right'),
 );
 
@@ -131,10 +132,14 @@ const blanks = defineTemplate({
   },
   ask: ({ first, second }) => ({
     stem: `${FILL_THE_BLANKS}\n絶縁物の最高許容温度は，${first.code} が（A）℃，${second.code} が（B）℃ である。`,
-    ...crossed(blankOf(first), blankOf(second), `${verdict(first.code)}${verdict(second.code)}`),
+    ...crossedBlanks(
+      blankOf(first),
+      blankOf(second),
+      `${verdict(first.code)}${verdict(second.code)}`,
+    ),
     point: `${first.code} は ${limitOf(first.code)} ℃，${second.code} は ${limitOf(second.code)} ℃ である。`,
     ...teaching(first.code, second.code),
-    working: [first, second].map(({ code }) => `${code} は，${WIRE_TYPES[code].name}。`),
+    working: [first, second].map(({ code }) => `${code} は，${WIRE_CODES[code].name}。`),
   }),
 });
 

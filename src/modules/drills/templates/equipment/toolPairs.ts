@@ -1,6 +1,7 @@
 import * as v from 'valibot';
-import { NO_SETUP, oddOneOut } from '../installation/judged';
-import { keysOf, rowOf } from '../installation/keys';
+import { keysOf } from '../../../lists';
+import { rowOf } from '../shared/givens';
+import { NO_SETUP, oddOneOut } from '../shared/judged';
 import { FOILS, purposeOf, TOOL_SOURCE, TOOLS } from './tools';
 import type { Tool } from './tools';
 

@@ -1,8 +1,9 @@
 import * as v from 'valibot';
 import type { Option } from '../../../course';
+import { keysOf } from '../../../lists';
 import { figureOf } from '../../items';
 import { defineTemplate } from '../../template';
-import { keysOf, rowOf } from '../installation/keys';
+import { rowOf } from '../shared/givens';
 import { FOILS, purposeOf, sourceOf, TOOLS } from './tools';
 import type { Tool } from './tools';
 

@@ -1,7 +1,8 @@
 import * as v from 'valibot';
+import { keysOf } from '../../../lists';
 import { defineTemplate } from '../../template';
-import { keysOf, rowOf } from '../installation/keys';
-import { crossed } from './crossed';
+import { crossedBlanks } from '../shared/crossed';
+import { rowOf } from '../shared/givens';
 import { purposeOf, TOOL_SOURCE, TOOLS } from './tools';
 
 const SKILL = 'tool-set-for-task';
@@ -129,7 +130,7 @@ const wholeSet = defineTemplate({
     const common = stepOf(task, shared).needed.name;
     return {
       stem: `${task.doing}。用意するものの組合せとして，適切なものは。`,
-      ...crossed(
+      ...crossedBlanks(
         blankAt(shared === 0 ? 1 : 0),
         blankAt(shared === 2 ? 1 : 2),
         '三つとも，この作業の手順で使う。',

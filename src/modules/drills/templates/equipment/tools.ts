@@ -1,3 +1,5 @@
+import { publishedPaper } from '../shared/sources';
+
 /** Each tool and the work that it is made for. A key with `pic_` before it is the tool's picture. */
 export const TOOLS = {
   pipe_vise: { name: 'パイプバイス', work: '加工する金属管の固定' },
@@ -67,7 +69,7 @@ export const FOILS: Record<Tool, Tool[]> = {
 export const purposeOf = ({ name, work }: { name: string; work: string }) =>
   `${name}は，${work}に用いる。`;
 
-const PAPERS = '電気技術者試験センター 公表問題・解答（2021年下期～2025年上期）';
+const PAPERS = publishedPaper('2021年下期～2025年上期');
 
 /** Tools whose use the keys of those papers do not state. */
 const TRADE_SOURCES: Partial<Record<Tool, string>> = {

@@ -5,9 +5,9 @@ import type { Random } from '../../../random';
 import { numericOptions } from '../../numeric';
 import type { Outcome } from '../../numeric';
 import { defineTemplate } from '../../template';
-import { rowOf } from '../installation/keys';
-import { say } from '../theory/wording';
-import { crossed, FILL_THE_BLANKS } from './crossed';
+import { crossedBlanks, FILL_THE_BLANKS } from '../shared/crossed';
+import { rowOf } from '../shared/givens';
+import { say } from '../shared/wording';
 import { risingScale } from './figures';
 
 const SKILL = 'overcurrent-trip-time';
@@ -116,7 +116,7 @@ const blanks = defineTemplate({
     const neighbour = tripBandOf(device, band.overA || band.upToA + 1);
     return {
       stem: `${FILL_THE_BLANKS}\n低圧電路の定格電流 ${ratingA} A の${name}は，定格電流の（A）倍の電流で ${band.minutes.slight} 分以内に，${double} 倍の電流で（B）分以内に${acts}することと定められている。`,
-      ...crossed(
+      ...crossedBlanks(
         {
           right: slight,
           wrong: mistaken,

@@ -4,17 +4,19 @@ import {
   insulatingMaterialOf,
   isCable,
   isOverheadWire,
-  WIRE_TYPES,
+  WIRE_CODES,
 } from '../../../electrical';
 import type { WireCode } from '../../../electrical';
+import { keysOf } from '../../../lists';
 import { defineTemplate } from '../../template';
-import { oddOneOut } from '../installation/judged';
-import { keysOf, rowOf } from '../installation/keys';
-import { crossed } from './crossed';
+import { crossedBlanks } from '../shared/crossed';
+import { rowOf } from '../shared/givens';
+import { oddOneOut } from '../shared/judged';
+import { publishedPaper } from '../shared/sources';
 import { wireAndCableFigure } from './figures';
 
 export const fullName = (code: WireCode) =>
-  `${WIRE_TYPES[code].name}（${code}）`.replace('）（', '，');
+  `${WIRE_CODES[code].name}（${code}）`.replace('）（', '，');
 
 const BURIAL_SOURCE = '電技解釈 第120条';
 
@@ -44,8 +46,8 @@ const buriedWire = oddOneOut({
   skill: 'direct-burial-cable',
   setup: rowOf(ROUTES),
   rollSetup: random => random.pick(keysOf(ROUTES)),
-  work: rowOf(WIRE_TYPES),
-  candidates: () => keysOf(WIRE_TYPES),
+  work: rowOf(WIRE_CODES),
+  candidates: () => keysOf(WIRE_CODES),
   judge: (code, to) => ({
     holds: isCable(code),
     text: ROUTES[to].named ? fullName(code) : code,
@@ -82,20 +84,20 @@ const wireAndDepth = defineTemplate({
   id: 'buried-wire-and-depth',
   skill: 'direct-burial-cable',
   givens: v.pipe(
-    v.object({ ground: rowOf(GROUNDS), cable: rowOf(WIRE_TYPES), wire: rowOf(WIRE_TYPES) }),
+    v.object({ ground: rowOf(GROUNDS), cable: rowOf(WIRE_CODES), wire: rowOf(WIRE_CODES) }),
     v.check(({ cable, wire }) => isCable(cable) && !isCable(wire), 'Give a cable and a wire'),
   ),
   roll: random => ({
     ground: random.pick(keysOf(GROUNDS)),
-    cable: random.pick(keysOf(WIRE_TYPES).filter(isCable)),
-    wire: random.pick(keysOf(WIRE_TYPES).filter(code => !isCable(code))),
+    cable: random.pick(keysOf(WIRE_CODES).filter(isCable)),
+    wire: random.pick(keysOf(WIRE_CODES).filter(code => !isCable(code))),
   }),
   ask({ ground, cable, wire }) {
     const { place, mistaken, slip } = GROUNDS[ground];
     const depth = BURIAL_DEPTHS_M[ground];
     return {
       stem: `${place}に，低圧の電線をトラフに収めて直接埋設式で施設する。使用する電線と，埋設深さの最小値の組合せとして，適切なものは。`,
-      ...crossed(
+      ...crossedBlanks(
         { right: cable, wrong: wire, slip: burialVerdict(wire) },
         { right: depth, wrong: mistaken, slip: `${mistaken} m ${slip}` },
         `${burialVerdict(cable)}深さも，この場所の最小値である。`,
@@ -112,18 +114,18 @@ const wireAndDepth = defineTemplate({
 const wireCode = defineTemplate({
   id: 'wire-code',
   skill: 'direct-burial-cable',
-  givens: v.object({ code: rowOf(WIRE_TYPES), others: v.array(rowOf(WIRE_TYPES)) }),
+  givens: v.object({ code: rowOf(WIRE_CODES), others: v.array(rowOf(WIRE_CODES)) }),
   roll(random) {
-    const code = random.pick(keysOf(WIRE_TYPES));
+    const code = random.pick(keysOf(WIRE_CODES));
     // CVT is a kind of CV, so neither is offered against the other.
     const isRival = (other: WireCode) =>
       isCable(other) === isCable(code) && !other.startsWith(code) && !code.startsWith(other);
-    return { code, others: random.shuffle(keysOf(WIRE_TYPES).filter(isRival)) };
+    return { code, others: random.shuffle(keysOf(WIRE_CODES).filter(isRival)) };
   },
   ask({ code, others }) {
-    const option = (one: WireCode) => ({ text: one, reason: `${WIRE_TYPES[one].name}を表す。` });
+    const option = (one: WireCode) => ({ text: one, reason: `${WIRE_CODES[one].name}を表す。` });
     return {
-      stem: `${WIRE_TYPES[code].name}を表す記号は。`,
+      stem: `${WIRE_CODES[code].name}を表す記号は。`,
       key: option(code),
       wrong: others.map(option),
       point: `${code} は，絶縁物が${insulatingMaterialOf(code).name}の${isCable(code) ? 'ケーブル' : '絶縁電線'}である。`,
@@ -131,7 +133,7 @@ const wireCode = defineTemplate({
       remember: isCable(code)
         ? 'V はビニル，E はポリエチレン，C は架橋ポリエチレン。絶縁物，シース，形の順に並ぶ。'
         : 'I は屋内，O は屋外，D は引込み，H は耐熱，EM は環境に配慮した材料。',
-      source: '電気技術者試験センター 公表問題・解答（2022年上期～2024年下期）',
+      source: publishedPaper('2022年上期～2024年下期'),
     };
   },
 });

@@ -4,10 +4,11 @@ import { clampChoice } from '../../../drawing/meters';
 import type { ClampedWire } from '../../../drawing/meters';
 import { clampReading } from '../../../electrical';
 import type { ClampReading } from '../../../electrical';
+import { keysOf } from '../../../lists';
 import { defineTemplate } from '../../template';
-import { keysOf, rowOf } from '../installation/keys';
+import { rowOf } from '../shared/givens';
+import { publishedPaper } from '../shared/sources';
 import { leakageFigure } from './figures';
-import { publishedPaper } from './sources';
 
 const SYSTEMS = {
   単相2線式: ['黒線', '白線'],

@@ -4,13 +4,14 @@ import { dialFace, dialSymbolChoice, dialSymbolPair } from '../../../drawing/met
 import type { DialSymbol } from '../../../drawing/meters';
 import { CURRENT_KINDS, METER_MOVEMENTS, METER_POSTURES, PANEL_METERS } from '../../../electrical';
 import type { MeterMovement, MeterPosture } from '../../../electrical';
+import { keysOf } from '../../../lists';
 import type { Random } from '../../../random';
 import { defineTemplate } from '../../template';
-import { oddOneOut } from '../installation/judged';
-import { keysOf, rowOf } from '../installation/keys';
-import { crossed } from './crossed';
+import { crossed } from '../shared/crossed';
+import { rowOf } from '../shared/givens';
+import { oddOneOut } from '../shared/judged';
+import { publishedPaper } from '../shared/sources';
 import { dialLegendFigure } from './figures';
-import { publishedPaper } from './sources';
 
 const SKILL = 'meter-dial-symbols';
 

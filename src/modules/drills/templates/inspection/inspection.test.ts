@@ -1,5 +1,5 @@
+import { crossed } from '../shared/crossed';
 import { inspectionTemplates } from '.';
-import { crossed } from './crossed';
 
 const draftOf = (id, givens) =>
   inspectionTemplates.find(one => one.id === id).withGivens(givens, {});

@@ -1,15 +1,16 @@
 import * as v from 'valibot';
 import { LEAST_INSULATION_MEGOHMS, MOST_LEAKAGE_MA } from '../../../electrical';
+import { keysOf } from '../../../lists';
 import { roundTo } from '../../../text';
 import { numericOptions } from '../../numeric';
 import type { Outcome } from '../../numeric';
 import { defineTemplate } from '../../template';
-import { bothForms, NO_SETUP, oddOneOut } from '../installation/judged';
-import { keysOf, rowOf } from '../installation/keys';
+import { crossed, lettered, letterOf } from '../shared/crossed';
+import { rowOf } from '../shared/givens';
+import { bothForms, NO_SETUP, oddOneOut } from '../shared/judged';
+import { INTERPRETATION, ORDINANCE } from '../shared/sources';
 import { BAND_WORDS, bandWordsOf, CIRCUITS, leastMegohmsOf, mistakenMegohmsOf } from './circuits';
-import { crossed, lettered, letterOf } from './crossed';
 import { threeWireFigure } from './figures';
-import { INTERPRETATION, ORDINANCE } from './sources';
 
 const SKILL = 'insulation-limits';
 const circuit = rowOf(CIRCUITS);

@@ -3,11 +3,12 @@ import type { Option } from '../../../course';
 import { CHOICE_WIDTH } from '../../../drawing/meters';
 import { insulationSetupFor } from '../../../electrical';
 import type { InsulationSetup, InsulationTarget } from '../../../electrical';
+import { keysOf } from '../../../lists';
 import { defineTemplate } from '../../template';
-import { keysOf, rowOf } from '../installation/keys';
-import { crossed } from './crossed';
+import { crossed } from '../shared/crossed';
+import { rowOf } from '../shared/givens';
+import { publishedPaper } from '../shared/sources';
 import { insulationGuideFigure, insulationTestFigure } from './figures';
-import { publishedPaper } from './sources';
 
 const SKILL = 'insulation-test-setup';
 export const TARGETS = { toEarth: '電路と大地との間', betweenWires: '電線相互間' };

@@ -3,12 +3,13 @@ import type { Option } from '../../../course';
 import { CHOICE_WIDTH, meterCircuit, STEM_WIDTH } from '../../../drawing/meters';
 import { multiplierOhms, PANEL_METERS, shuntOhms } from '../../../electrical';
 import type { MeterHookup, PanelMeter } from '../../../electrical';
+import { keysOf } from '../../../lists';
 import { num } from '../../../text';
 import { defineTemplate } from '../../template';
-import { keysOf, rowOf } from '../installation/keys';
-import { crossed } from './crossed';
+import { crossed } from '../shared/crossed';
+import { rowOf } from '../shared/givens';
+import { publishedPaper } from '../shared/sources';
 import { HOOKUP_WORDS, meterHookupFigure } from './figures';
-import { publishedPaper } from './sources';
 
 const SKILL = 'meter-connection';
 

@@ -8,12 +8,13 @@ import {
   shareOfOhms,
 } from '../../../drawing/meters';
 import type { MultimeterRange } from '../../../drawing/meters';
+import { keysOf } from '../../../lists';
 import { num } from '../../../text';
 import { numericOptions } from '../../numeric';
 import { defineTemplate } from '../../template';
-import { keysOf, rowOf } from '../installation/keys';
-import { crossed } from './crossed';
-import { publishedPaper } from './sources';
+import { crossed } from '../shared/crossed';
+import { rowOf } from '../shared/givens';
+import { publishedPaper } from '../shared/sources';
 
 const SKILL = 'multimeter-use';
 const SHOWN = 'アナログ式の回路計で測定したところ，切換つまみと指針は図のようになった。';

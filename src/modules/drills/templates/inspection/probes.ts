@@ -4,9 +4,9 @@ import { probeChoice } from '../../../drawing/meters';
 import { PROBE_SPACING_M, probeFaultOf } from '../../../electrical';
 import type { ProbeLayout } from '../../../electrical';
 import { defineTemplate } from '../../template';
-import { oddOneOut } from '../distribution/oddOneOut';
+import { pickedBy } from '../shared/pickedBy';
+import { publishedPaper } from '../shared/sources';
 import { probeFigure } from './figures';
-import { publishedPaper } from './sources';
 
 const electrode = v.picklist(['E', 'P', 'C']);
 const layout = v.object({
@@ -49,7 +49,7 @@ export const probeTemplate = defineTemplate({
   },
   ask: ({ drawn, layouts }) => ({
     stem: '埋設した接地極 E の接地抵抗を，接地抵抗計と2本の補助接地極で測る。三つの極の並べ方として，最も適切なものは。\nただし，P は電圧用，C は電流用の補助接地極で，三つの極は一直線上に置くものとする。',
-    ...oddOneOut(
+    ...pickedBy(
       layouts,
       one => !probeFaultOf(one),
       one => optionOf(one, drawn),

@@ -5,13 +5,14 @@ import {
   mostEarthOhms,
   QUICK_TRIP_EARTHING,
 } from '../../../electrical';
+import { keysOf } from '../../../lists';
 import type { Random } from '../../../random';
 import { roundTo } from '../../../text';
 import { defineTemplate } from '../../template';
-import { oddOneOut } from '../installation/judged';
-import { keysOf, rowOf } from '../installation/keys';
+import { crossed, lettered } from '../shared/crossed';
+import { rowOf } from '../shared/givens';
+import { oddOneOut } from '../shared/judged';
 import { bandWordsOf, CIRCUITS, leastMegohmsOf, mistakenMegohmsOf } from './circuits';
-import { crossed, lettered } from './crossed';
 
 const SKILL = 'judge-test-results';
 const { withinSeconds, mostOhms: easedOhms } = QUICK_TRIP_EARTHING;

@@ -2,13 +2,14 @@ import * as v from 'valibot';
 import { threeWireLoads } from '../../../drawing/meters';
 import { THREE_WIRE_HALF_V, threeWireVolts } from '../../../electrical';
 import type { FaultyThreeWire, ThreeWireFault } from '../../../electrical';
+import { keysOf } from '../../../lists';
 import { num } from '../../../text';
 import { defineTemplate } from '../../template';
-import { NO_SETUP, oddOneOut } from '../installation/judged';
-import { keysOf, rowOf } from '../installation/keys';
-import { crossed, lettered } from './crossed';
+import { crossed, lettered } from '../shared/crossed';
+import { rowOf } from '../shared/givens';
+import { NO_SETUP, oddOneOut } from '../shared/judged';
+import { publishedPaper } from '../shared/sources';
 import { threeWireFigure } from './figures';
-import { publishedPaper } from './sources';
 
 const POINTS = { black: '黒線', white: '白線', red: '赤線', earth: '大地' };
 

@@ -1,5 +1,7 @@
 import * as v from 'valibot';
 import { unprotectedPoles } from '../../../electrical';
+import { rowOf } from '../shared/givens';
+import { NO_SETUP, oddOneOut } from '../shared/judged';
 import {
   branchChoice,
   breakerType,
@@ -8,8 +10,6 @@ import {
   soundBranchesFigure,
 } from './boardFigures';
 import type { Branch } from './boardFigures';
-import { NO_SETUP, oddOneOut } from './judged';
-import { rowOf } from './keys';
 
 const TAPS: Branch['lines'][] = [
   ['L1', 'N'],

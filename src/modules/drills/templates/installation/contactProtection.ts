@@ -1,8 +1,9 @@
 import * as v from 'valibot';
 import { CONTACT_PROTECTIONS } from '../../../electrical';
+import { keysOf } from '../../../lists';
 import { defineTemplate } from '../../template';
-import { NO_SETUP, oddOneOut } from './judged';
-import { keysOf, rowOf } from './keys';
+import { rowOf } from '../shared/givens';
+import { NO_SETUP, oddOneOut } from '../shared/judged';
 
 const SKILL = 'contact-protection';
 const SIDES = {

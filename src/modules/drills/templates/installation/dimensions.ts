@@ -1,10 +1,11 @@
 import * as v from 'valibot';
 import { BEND_RADII, INSERTION_DEPTHS, SUPPORT_SPANS } from '../../../electrical';
 import type { Supported } from '../../../electrical';
+import { keysOf } from '../../../lists';
 import { num } from '../../../text';
 import { numericOptions } from '../../numeric';
 import { defineTemplate } from '../../template';
-import { keysOf, rowOf } from './keys';
+import { rowOf } from '../shared/givens';
 
 const SUPPORTING: Record<Supported, string> = {
   cabtyre: 'ケーブル工事で，キャブタイヤケーブルを壁に沿って水平に取り付ける',

@@ -1,7 +1,8 @@
 import * as v from 'valibot';
 import { DWELLING_APPLIANCE_LEAST_KW } from '../../../electrical';
-import { NO_SETUP, oddOneOut } from './judged';
-import { keysOf, rowOf } from './keys';
+import { keysOf } from '../../../lists';
+import { rowOf } from '../shared/givens';
+import { NO_SETUP, oddOneOut } from '../shared/judged';
 
 interface Circuit {
   text: string;

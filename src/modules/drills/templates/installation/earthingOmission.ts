@@ -1,9 +1,10 @@
 import * as v from 'valibot';
-import { earthingExemptionOf, longestUnearthedM } from '../../../electrical';
+import { CONDUIT_NAMES, earthingExemptionOf, longestUnearthedM } from '../../../electrical';
 import type { Machine } from '../../../electrical';
-import { bothForms, MAY_OMIT } from './judged';
-import type { Verdict } from './judged';
-import { keysOf, rowOf } from './keys';
+import { keysOf } from '../../../lists';
+import { rowOf } from '../shared/givens';
+import { bothForms, MAY_OMIT } from '../shared/judged';
+import type { Verdict } from '../shared/judged';
 import { SUPPLIES } from './supplies';
 
 const SITES = {
@@ -29,7 +30,7 @@ const RUNS = {
     guarded: true,
   },
   flexible: {
-    name: '2種金属製可とう電線管',
+    name: CONDUIT_NAMES.F2,
     site: '乾燥した場所',
     method: 'flexibleConduit2',
     moisture: 'dry',

@@ -8,9 +8,9 @@ import {
   QUICK_TRIP_EARTHING,
 } from '../../../electrical';
 import type { EarthingClass } from '../../../electrical';
+import { keysOf } from '../../../lists';
 import { defineTemplate } from '../../template';
-import { oddOneOut } from './judged';
-import { keysOf } from './keys';
+import { oddOneOut } from '../shared/judged';
 
 const SKILL = 'earthing-work';
 const { fixedMm } = LEAST_EARTH_WIRE;

@@ -1,8 +1,9 @@
 import * as v from 'valibot';
 import { HAZARDS, isAllowedInHazard } from '../../../electrical';
 import type { Hazard, HazardWiring } from '../../../electrical';
-import { bothForms, MAY_INSTALL, NO_SETUP, oddOneOut } from './judged';
-import { keysOf, rowOf } from './keys';
+import { keysOf } from '../../../lists';
+import { rowOf } from '../shared/givens';
+import { bothForms, MAY_INSTALL, NO_SETUP, oddOneOut } from '../shared/judged';
 
 const SKILL = 'hazardous-locations';
 

@@ -1,8 +1,9 @@
 import * as v from 'valibot';
 import { leakageBreakerExemptionOf, MOISTURES } from '../../../electrical';
 import type { Machine } from '../../../electrical';
-import { bothForms, MAY_OMIT, NO_SETUP } from './judged';
-import { keysOf, rowOf } from './keys';
+import { keysOf } from '../../../lists';
+import { rowOf } from '../shared/givens';
+import { bothForms, MAY_OMIT, NO_SETUP } from '../shared/judged';
 import { SUPPLIES } from './supplies';
 
 type Measure = Partial<Machine> & { text: string };

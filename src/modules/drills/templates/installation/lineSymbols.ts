@@ -1,9 +1,11 @@
 import * as v from 'valibot';
 import { lineCard } from '../../../drawing/symbols';
+import { CONDUIT_NAMES } from '../../../electrical';
+import { keysOf } from '../../../lists';
 import type { Random } from '../../../random';
 import { defineTemplate } from '../../template';
-import { NO_SETUP, oddOneOut } from './judged';
-import { keysOf, rowOf } from './keys';
+import { rowOf } from '../shared/givens';
+import { NO_SETUP, oddOneOut } from '../shared/judged';
 
 const SKILL = 'line-symbol-to-method';
 
@@ -14,12 +16,12 @@ export const LAYINGS = {
 };
 
 export const PIPE_CODES = {
-  threadless: { name: 'ねじなし電線管', code: 'E25', clue: 'E' },
-  thinSteel: { name: '薄鋼電線管', code: '25', clue: '文字のない奇数' },
-  thickSteel: { name: '厚鋼電線管', code: '22', clue: '文字のない偶数' },
-  flexibleSteel: { name: '2種金属製可とう電線管', code: 'F2 24', clue: 'F2' },
-  flexibleResin: { name: '合成樹脂製可とう電線管', code: 'PF22', clue: 'PF' },
-  rigidResin: { name: '硬質ポリ塩化ビニル電線管', code: 'VE22', clue: 'VE' },
+  threadless: { name: CONDUIT_NAMES.E, code: 'E25', clue: 'E' },
+  thinSteel: { name: CONDUIT_NAMES.thin, code: '25', clue: '文字のない奇数' },
+  thickSteel: { name: CONDUIT_NAMES.thick, code: '22', clue: '文字のない偶数' },
+  flexibleSteel: { name: CONDUIT_NAMES.F2, code: 'F2 24', clue: 'F2' },
+  flexibleResin: { name: CONDUIT_NAMES.PF, code: 'PF22', clue: 'PF' },
+  rigidResin: { name: CONDUIT_NAMES.VE, code: 'VE22', clue: 'VE' },
 };
 
 const runGiven = v.object({ laying: rowOf(LAYINGS), pipe: rowOf(PIPE_CODES) });

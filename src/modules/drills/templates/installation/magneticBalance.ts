@@ -1,7 +1,8 @@
 import * as v from 'valibot';
 import { lineArt } from '../../../drawing';
-import { NO_SETUP, oddOneOut } from './judged';
-import { keysOf, rowOf } from './keys';
+import { keysOf, unique } from '../../../lists';
+import { rowOf } from '../shared/givens';
+import { NO_SETUP, oddOneOut } from '../shared/judged';
 import { loadOf, pipesOf, pipingParts } from './magneticBalanceFigure';
 
 const SUPPLIES = {
@@ -50,7 +51,9 @@ const SUPPLIES = {
 const countIn = (pipe: string[], load: string) => pipe.filter(one => loadOf(one) === load).length;
 
 const contentsOf = (pipe: string[]) =>
-  [...new Set(pipe.map(loadOf))].map(load => `負荷${load}の${countIn(pipe, load)}本`).join('と');
+  unique(pipe.map(loadOf))
+    .map(load => `負荷${load}の${countIn(pipe, load)}本`)
+    .join('と');
 
 const parted = (shares: number[]) =>
   shares.every(count => count === 1)

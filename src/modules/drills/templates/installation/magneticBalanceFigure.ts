@@ -1,6 +1,7 @@
 import { rect } from '../../../drawing';
 import { caption, junction, loadBox, wire } from '../../../drawing/circuit';
 import type { Supply } from '../../../drawing/circuit';
+import { unique } from '../../../lists';
 
 interface Piping {
   supply: Supply;
@@ -26,7 +27,7 @@ const spread = (centre: number, at: number, count: number, pitch: number) =>
 export function pipingParts({ supply, way }: Piping) {
   const pipes = pipesOf(way);
   const conductors = pipes.flat();
-  const loads = [...new Set(conductors.map(loadOf))];
+  const loads = unique(conductors.map(loadOf));
   const loadLevel = (load: string) =>
     spread(MIDDLE, loads.indexOf(load), loads.length, LOAD_HEIGHT + 6);
   const pipeLevel = (conductor: string) => {

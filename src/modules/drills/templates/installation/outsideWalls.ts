@@ -7,8 +7,9 @@ import {
   WIRING_METHODS,
 } from '../../../electrical';
 import type { WiringMethod } from '../../../electrical';
-import { MAY_INSTALL, MAY_OMIT, NO_SETUP, oddOneOut } from './judged';
-import { keysOf, rowOf } from './keys';
+import { keysOf } from '../../../lists';
+import { rowOf } from '../shared/givens';
+import { MAY_INSTALL, MAY_OMIT, NO_SETUP, oddOneOut } from '../shared/judged';
 
 const SKILL = 'exterior-wiring';
 

@@ -1,9 +1,10 @@
 import * as v from 'valibot';
 import { PILOT_HOOKUPS, pilotCircuitState } from '../../../electrical';
 import type { PilotHookup } from '../../../electrical';
+import { keysOf } from '../../../lists';
 import type { Random } from '../../../random';
 import { defineTemplate } from '../../template';
-import { keysOf, rowOf } from './keys';
+import { rowOf } from '../shared/givens';
 import { hookupName, PILOT_LAYOUTS, pilotFigure, pilotStates } from './pilotLampFigures';
 import type { PilotCircuit } from './pilotLampFigures';
 

@@ -7,8 +7,9 @@ import {
   WIRING_METHODS,
 } from '../../../electrical';
 import type { Place, Reach, WiringMethod } from '../../../electrical';
-import { bothForms, MAY_INSTALL, NO_SETUP, oddOneOut } from './judged';
-import { keysOf, rowOf } from './keys';
+import { keysOf } from '../../../lists';
+import { rowOf } from '../shared/givens';
+import { bothForms, MAY_INSTALL, NO_SETUP, oddOneOut } from '../shared/judged';
 
 const SKILL = 'method-by-location';
 

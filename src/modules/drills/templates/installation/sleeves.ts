@@ -2,7 +2,7 @@ import * as v from 'valibot';
 import { CRIMP_MARKS, sleeveFor } from '../../../wiring';
 import type { CrimpMark, WireSize } from '../../../wiring';
 import { defineTemplate } from '../../template';
-import { bothForms, NO_SETUP } from './judged';
+import { bothForms, NO_SETUP } from '../shared/judged';
 
 const SKILL = 'sleeve-size-and-mark';
 

@@ -1,9 +1,10 @@
 import * as v from 'valibot';
 import { isTapedEnough, LAYERS_PER_WRAP, TAPES } from '../../../electrical';
 import type { Taping } from '../../../electrical';
-import { bothForms, NO_SETUP } from './judged';
-import type { Verdict } from './judged';
-import { keysOf, rowOf } from './keys';
+import { keysOf } from '../../../lists';
+import { rowOf } from '../shared/givens';
+import { bothForms, NO_SETUP } from '../shared/judged';
+import type { Verdict } from '../shared/judged';
 
 /** Ways of finishing a joint that the table of wraps does not cover. */
 const OTHER_FINISHES = {

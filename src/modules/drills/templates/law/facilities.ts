@@ -6,8 +6,9 @@ import {
   PRIVATE_SITE_GROUNDS,
 } from '../../../electrical';
 import type { FacilityClass, PowerPlant } from '../../../electrical';
-import { bothForms } from '../installation/judged';
-import { keysOf, rowOf } from '../installation/keys';
+import { keysOf } from '../../../lists';
+import { rowOf } from '../shared/givens';
+import { bothForms } from '../shared/judged';
 import { plantLadder } from './figures';
 
 const plant = v.object({ plant: rowOf(POWER_PLANTS), kw: v.number() });

@@ -9,8 +9,8 @@ import {
   POWER_PLANTS,
   VOLTAGE_CLASSES,
 } from '../../../electrical';
+import { keysOf } from '../../../lists';
 import { num } from '../../../text';
-import { keysOf } from '../installation/keys';
 
 const TINTS = ['#DDF3E2', '#FFF3CC', '#FBE1DE'];
 const [RIGHT, BAR_HEIGHT] = [336, 24];

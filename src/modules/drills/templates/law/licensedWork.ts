@@ -1,8 +1,8 @@
 import * as v from 'valibot';
 import { LICENSED_JOBS, UNLICENSED_JOBS } from '../../../electrical';
 import { defineTemplate } from '../../template';
-import { oddOneOut as pickedBy } from '../distribution/oddOneOut';
-import { NO_SETUP, oddOneOut } from '../installation/judged';
+import { NO_SETUP, oddOneOut } from '../shared/judged';
+import { pickedBy } from '../shared/pickedBy';
 
 const SKILL = 'licensed-work';
 const SITE = '一般用電気工作物の工事で行う';

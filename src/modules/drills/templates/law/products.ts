@@ -1,7 +1,7 @@
 import * as v from 'valibot';
 import { OTHER_PRODUCTS, SPECIFIED_PRODUCTS } from '../../../electrical';
 import type { ProductKind } from '../../../electrical';
-import { bothForms, NO_SETUP } from '../installation/judged';
+import { bothForms, NO_SETUP } from '../shared/judged';
 
 const allKinds = () => [...SPECIFIED_PRODUCTS, ...OTHER_PRODUCTS];
 

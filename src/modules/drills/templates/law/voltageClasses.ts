@@ -7,12 +7,13 @@ import {
   voltageClassOf,
 } from '../../../electrical';
 import type { CurrentKind, VoltageClass } from '../../../electrical';
+import { keysOf } from '../../../lists';
 import { num } from '../../../text';
 import { defineTemplate } from '../../template';
-import { crossed, lettered } from '../inspection/crossed';
-import { ORDINANCE } from '../inspection/sources';
-import { oddOneOut } from '../installation/judged';
-import { keysOf, rowOf } from '../installation/keys';
+import { crossed, lettered } from '../shared/crossed';
+import { rowOf } from '../shared/givens';
+import { oddOneOut } from '../shared/judged';
+import { ORDINANCE } from '../shared/sources';
 import { voltageLadder } from './figures';
 
 const SKILL = 'voltage-classes';

@@ -1,4 +1,5 @@
-import { sizeFigure, sleeveFor } from '../../../wiring';
+import { sizeNumber } from '../../../electrical';
+import { sleeveFor } from '../../../wiring';
 import type { WireSize } from '../../../wiring';
 import type { Setting } from '../../template';
 import { pairOf } from './sorting';
@@ -50,7 +51,7 @@ export const TERMINAL: Crimp = {
 export const isThick = (size: WireSize) => size.endsWith('mm2') && parseFloat(size) >= 14;
 
 export const sizeName = (size: WireSize) =>
-  size.endsWith('mm2') ? `断面積 ${sizeFigure(size)} mm²` : `直径 ${sizeFigure(size)} mm`;
+  size.endsWith('mm2') ? `断面積 ${sizeNumber(size)} mm²` : `直径 ${sizeNumber(size)} mm`;
 
 /** Undefined when no ring sleeve takes the wires. */
 export function ringCrimp(size: WireSize, count: number): Crimp | undefined {
@@ -71,7 +72,7 @@ export function ringCrimp(size: WireSize, count: number): Crimp | undefined {
 }
 
 /** Both tools with both parts. `lead` describes the joint, up to the comma. */
-export function crossed(
+export function toolPartPairs(
   crimp: Crimp,
   lead: string,
   reading: string[],

@@ -1,10 +1,10 @@
 import * as v from 'valibot';
 import { isReadable, planView } from '../../../drawing/plan';
+import { unique } from '../../../lists';
 import { calloutOf, perPlan, targetOf, targetsOf } from '../../../plan';
 import type { Plan, Target } from '../../../plan';
 import type { Random } from '../../../random';
 import { circled } from '../../../text';
-import { unique } from '../../../wiring';
 import { defineTemplate } from '../../template';
 import type { Setting } from '../../template';
 import { CHOICE_COUNT, draftOf, rollChoices } from './sorting';

@@ -1,16 +1,17 @@
+import { sizeNumber } from '../../../electrical';
+import { first, unique } from '../../../lists';
 import { isA, labelOf } from '../../../plan';
 import type { Plan, Target } from '../../../plan';
-import { first, sizeFigure, unique } from '../../../wiring';
 import type { WireSize } from '../../../wiring';
 import {
   CRIMP_REMEMBER,
-  crossed,
   IN_LINE,
   isThick,
   ringCrimp,
   sizeName,
   TERMINAL,
   THICK,
+  toolPartPairs,
 } from './crimps';
 import { atCallout, unmarked } from './forms';
 import type { Sortings, Spot } from './forms';
@@ -28,7 +29,7 @@ function jointAt(plan: Plan, target: Target) {
   if (!size?.endsWith('mm2') || runs.length < 2 || target.device.kind === 'junction')
     return undefined;
   const isPlain = runs.every(
-    (run, at) => run.size === size && labels[at]?.includes(sizeFigure(size)),
+    (run, at) => run.size === size && labels[at]?.includes(sizeNumber(size)),
   );
   const crimp = isThick(size) ? THICK : ringCrimp(size, runs.length);
   const reading = `ボックスに集まる配線は ${runs.length} 方向で，傍記は ${unique(labels).join(' と ')}。${sizeName(size)} の電線を ${runs.length} 本ずつ接続する。`;
@@ -70,7 +71,7 @@ function sortingsAt({ plan, target, item, mark }: Spot): Sortings {
   ];
   return {
     tool: { candidates: tools, askFit: `${lead}圧着に使用する工具として，適切なものは。`, teach },
-    pair: crossed(crimp, lead, [reading], item),
+    pair: toolPartPairs(crimp, lead, [reading], item),
     ...(crimp === THICK && {
       unused: {
         candidates: [...judged(true, FOR_THICK_WIRE), ...judged(false, NOT_FOR_THICK_WIRE)],
@@ -123,7 +124,7 @@ export const jointingTemplates = [
   unmarked({ skill: SKILL, id: 'crimp-for-joint' }, ({ item }) =>
     Object.fromEntries(
       describedJoints().flatMap(({ lead, crimp }) =>
-        crimp ? [[lead, crossed(crimp, lead, [], item)]] : [],
+        crimp ? [[lead, toolPartPairs(crimp, lead, [], item)]] : [],
       ),
     ),
   ),

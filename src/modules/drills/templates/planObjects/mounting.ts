@@ -1,8 +1,7 @@
+import { keysOf, unique } from '../../../lists';
 import { devicesAt, exactPictureOf, feedOf, isA, labelOf, placeOf } from '../../../plan';
 import type { Plan, Run, Target } from '../../../plan';
-import { unique } from '../../../wiring';
 import type { Setting } from '../../template';
-import { keysOf } from '../installation/keys';
 import { ROCKERS } from './families';
 import { atCallout, unmarked } from './forms';
 import type { Sortings } from './forms';

@@ -1,6 +1,6 @@
 import { isFeeder, SUPPLY_SYSTEMS, supplyAt } from '../../../plan';
 import type { Supply } from '../../../plan';
-import { SOURCES } from '../distribution/sources';
+import { SOURCES } from '../shared/sources';
 import type { Spot } from './forms';
 import { pickTemplate, SYMBOL_SOURCE } from './picks';
 

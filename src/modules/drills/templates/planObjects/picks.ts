@@ -1,6 +1,6 @@
 import { symbolCard } from '../../../drawing/symbols';
+import { first } from '../../../lists';
 import { exactPictureOf, picturesOf, symbolsOf, withAkin } from '../../../plan';
-import { first } from '../../../wiring';
 import type { Draft } from '../../draft';
 import { figureOf } from '../../items';
 import { APPARATUS, BOXES, DUCTS, LUMINAIRES, PILOT_LAMP, sketchOf, SWITCHES } from './families';

@@ -1,38 +1,22 @@
-import type { Point } from '../../../drawing';
-import { boxOf, closed, encloses } from '../../../drawing/plan/regions';
+import { roomAt } from '../../../drawing/plan';
+import type { SheetRoom } from '../../../drawing/plan';
+import { unique } from '../../../lists';
 import { deviceOf, exactPictureOf, labelOf, perPlan } from '../../../plan';
 import type { Plan, Run } from '../../../plan';
-import { leastBy, neighbours, unique } from '../../../wiring';
 
-export const roomsOf = perPlan(({ floors }) =>
-  floors.flatMap(({ title, rooms }) =>
-    rooms.map(({ name, edge, outline }) => {
-      const storey = title.replace('平面図', '');
-      const indoors = [storey, name].filter(Boolean).join('の') || '屋内';
-      return {
-        isNamed: !!name && !edge,
-        place: edge && !name ? '屋外' : indoors,
-        box: boxOf(outline),
-        walls: neighbours(closed(outline)),
-      };
-    }),
-  ),
-);
-
-/** The smallest of the rooms round a point, since a site holds its buildings. */
-const roomAt = (plan: Plan, point: Point) =>
-  leastBy(
-    roomsOf(plan).filter(({ walls }) => encloses(walls, point)),
-    ({ box }) => box.width * box.height,
-  )[0];
-
-const placeAt = (plan: Plan, point: Point) => roomAt(plan, point)?.place ?? '屋外';
+/** 1階の台所 */
+export function placeName(room: SheetRoom | undefined): string {
+  if (!room || (room.edge && !room.name)) return '屋外';
+  return [room.floorTitle.replace('平面図', ''), room.name].filter(Boolean).join('の') || '屋内';
+}
 
 /** Every device that a picture shows exactly, and where it is. */
 export const picturedDevices = perPlan(plan =>
   plan.devices.flatMap(({ id, at }) => {
     const picture = exactPictureOf(plan, id);
-    return picture ? { picture, room: roomAt(plan, at), place: placeAt(plan, at) } : [];
+    if (!picture) return [];
+    const room = roomAt(plan, at);
+    return { picture, room, place: placeName(room) };
   }),
 );
 
@@ -47,6 +31,6 @@ export function placesOf(plan: Plan, picture: string): string {
 
 /** ポンプ室の (E19) の配線 */
 export function runName(plan: Plan, run: Run): string {
-  const place = run.laid === 'buried' ? '地中' : placeAt(plan, deviceOf(plan, run.to).at);
+  const place = run.laid === 'buried' ? '地中' : placeName(roomAt(plan, deviceOf(plan, run.to).at));
   return `${place}の ${labelOf(plan, run).conduit || run.wire} の配線`;
 }

@@ -1,3 +1,4 @@
+import { unique } from '../../../lists';
 import {
   CONDUIT_TYPES,
   deviceOf,
@@ -10,7 +11,6 @@ import {
   targetsOf,
 } from '../../../plan';
 import type { ConduitType, Plan, Run, Target } from '../../../plan';
-import { unique } from '../../../wiring';
 import type { Job } from './jobs';
 import { usedBy } from './works';
 import type { Gear, Use, Work } from './works';

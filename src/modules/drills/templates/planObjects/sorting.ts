@@ -3,6 +3,7 @@ import type { Random } from '../../../random';
 import type { Draft } from '../../draft';
 import { pictured } from '../../items';
 import type { Setting } from '../../template';
+import { publishedPaper } from '../shared/sources';
 import { ROCKERS } from './families';
 
 /** A picture that surely fits what is asked about, or surely does not. */
@@ -25,7 +26,7 @@ export interface Sorting {
 }
 
 export const CHOICE_COUNT = 4;
-const PAPERS = '電気技術者試験センター 公表問題・解答（2023年上期～2025年上期）';
+const PAPERS = publishedPaper('2023年上期～2025年上期');
 
 export const candidate = (item: Item, fits: boolean, reason: string): Candidate => ({
   ...pictured(item, reason),

@@ -1,13 +1,13 @@
-import { sheetOf } from '../../../drawing/plan';
+import { roomsOf, sheetOf } from '../../../drawing/plan';
 import { around, centreOf, grown, holds } from '../../../drawing/plan/regions';
+import { unique } from '../../../lists';
 import { inventoryOf, perPlan, PICTURED_OUTLETS, picturesOf, withAkin } from '../../../plan';
 import type { Plan } from '../../../plan';
-import { unique } from '../../../wiring';
 import type { Setting } from '../../template';
 import { MOTOR_CONTROLS, sketchOf, SWITCHES } from './families';
 import { survey, unmarked } from './forms';
 import { SYMBOL_SOURCE } from './picks';
-import { picturedDevices, placesOf, roomsOf } from './rooms';
+import { picturedDevices, placeName, placesOf } from './rooms';
 import { candidate } from './sorting';
 import type { Candidate, Sorting } from './sorting';
 
@@ -66,12 +66,14 @@ const askableRooms = perPlan(plan =>
     const reach = grown(room.box, ROOM_MARGIN);
     const width = Math.max(CROP.narrowest, reach.width, reach.height);
     const focus = around(centreOf(reach), width, Math.max(CROP.lowest, reach.height));
-    const hasTwin = roomsOf(plan).some(other => other !== room && other.place === room.place);
+    const hasTwin = roomsOf(plan).some(
+      other => other !== room && placeName(other) === placeName(room),
+    );
     if (!room.isNamed || hasTwin || width > CROP.widest || !holds(sheetOf(plan), focus)) return [];
     const near = plan.devices.filter(({ at }) => holds(reach, around(at, 0)));
     const possible = withAkin(near.flatMap(({ id }) => picturesOf(plan, id)));
     return {
-      place: room.place,
+      place: placeName(room),
       focus,
       present: unique(picturedDevices(plan).flatMap(one => (one.room === room ? one.picture : []))),
       absent: PLAINLY_ABSENT.filter(picture => !possible.includes(picture)),

@@ -1,6 +1,6 @@
+import { keysOf } from '../../../lists';
 import type { Plan } from '../../../plan';
 import type { Setting } from '../../template';
-import { keysOf } from '../installation/keys';
 import { survey } from './forms';
 import { GEAR } from './gear';
 import { JOBS } from './jobs';

@@ -1,5 +1,5 @@
+import { unique } from '../../../lists';
 import type { Plan } from '../../../plan';
-import { unique } from '../../../wiring';
 import type { Setting } from '../../template';
 import { survey } from './forms';
 import { GEAR } from './gear';

@@ -1,4 +1,5 @@
-import { keysOf } from '../installation/keys';
+import { CONDUIT_NAMES } from '../../../electrical';
+import { keysOf } from '../../../lists';
 import type { Job } from './jobs';
 
 type Uses = Partial<Record<Job, string>>;
@@ -34,7 +35,7 @@ const ONLY_ON_METAL = [...ONLY_ON_RIGID_STEEL, 'pic_plica_knife'];
 
 const KITS = {
   threadless: {
-    name: 'ねじなし電線管',
+    name: CONDUIT_NAMES.E,
     code: 'E',
     tools: STEEL_TOOLS,
     neverTools: ['pic_threader', 'pic_plica_knife', ...NOT_ON_STEEL],
@@ -48,7 +49,7 @@ const KITS = {
     nature: '鋼の管だが，ねじは切らず，附属品に差し込んで止めねじで締める。',
   },
   threaded: {
-    name: '薄鋼電線管や厚鋼電線管',
+    name: `${CONDUIT_NAMES.thin}や${CONDUIT_NAMES.thick}`,
     code: '数字だけ',
     tools: { ...STEEL_TOOLS, thread: 'pic_threader', screw: 'pic_pipe_wrench' },
     neverTools: ['pic_plica_knife', ...NOT_ON_STEEL],
@@ -58,7 +59,7 @@ const KITS = {
     nature: '鋼の管で，端にねじを切り，附属品をねじ込んでつなぐ。',
   },
   flexible: {
-    name: '2種金属製可とう電線管',
+    name: CONDUIT_NAMES.F2,
     code: 'F2',
     tools: { cut: 'pic_plica_knife', tighten: 'pic_pump_pliers' },
     neverTools: [...ONLY_ON_RIGID_STEEL, ...NOT_ON_STEEL],
@@ -68,7 +69,7 @@ const KITS = {
     nature: '手で曲がる金属の管で，らせんの溝に附属品をねじ込む。',
   },
   ve: {
-    name: '硬質ポリ塩化ビニル電線管',
+    name: CONDUIT_NAMES.VE,
     code: 'VE',
     tools: {
       cut: 'pic_resin_pipe_cutter',
@@ -86,7 +87,7 @@ const KITS = {
     nature: '硬い樹脂の管で，熱で軟らかくして曲げ，附属品に差し込んでつなぐ。',
   },
   pf: {
-    name: '合成樹脂製可とう電線管',
+    name: CONDUIT_NAMES.PF,
     code: 'PF',
     tools: { cut: 'pic_electrician_knife', pull: 'pic_fish_tape' },
     neverTools: [...ONLY_ON_METAL, 'pic_torch', 'pic_pipe_vise', 'pic_wire_tensioner'],
@@ -99,7 +100,7 @@ const KITS = {
     nature: '手で曲がる波付きの樹脂の管で，附属品の口の中の爪が波をつかむ。',
   },
   fep: {
-    name: '波付硬質合成樹脂管',
+    name: CONDUIT_NAMES.FEP,
     code: 'FEP',
     tools: {},
     neverTools: [],

@@ -2,9 +2,10 @@ import * as v from 'valibot';
 import type { Option } from '../../../course';
 import { isPilot, rearSchematic, rearView } from '../../../drawing/rear';
 import type { Hookup, Mounted } from '../../../drawing/rear';
+import { first } from '../../../lists';
 import { createRandom } from '../../../random';
-import { first } from '../../../wiring';
 import type { Draft } from '../../draft';
+import { publishedPaper } from '../shared/sources';
 import { hookupsOf } from './hookups';
 import { coloured } from './simulate';
 import { conditionsOf, describe, FAULTS, teachingOf } from './wording';
@@ -49,6 +50,6 @@ export function rearDraft(subject: string, devices: readonly Mounted[], variant:
     ),
     ...teaching,
     explanationFigure: { image: rearSchematic(devices), alt: `回路図。${keyReason}` },
-    source: `電気技術者試験センター 公表問題・解答（${papers}）`,
+    source: publishedPaper(papers),
   };
 }

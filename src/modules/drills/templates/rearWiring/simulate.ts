@@ -1,6 +1,6 @@
 import { isPilot, SIDES } from '../../../drawing/rear';
 import type { Colour, ColouredHookup, Hookup, Lit, Mounted, Terminal } from '../../../drawing/rear';
-import { combinations } from '../../../wiring';
+import { combinations } from '../../../lists';
 
 export type Fault =
   | 'deadShort'

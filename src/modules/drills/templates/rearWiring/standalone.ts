@@ -1,10 +1,11 @@
 import * as v from 'valibot';
 import { singleLine } from '../../../drawing/rear';
+import { keysOf } from '../../../lists';
 import { defineTemplate } from '../../template';
 import { rearDraft, SETS, SKILL, variantGiven, VARIANTS } from './draft';
 import { namesOf } from './wording';
 
-const SET_IDS = Object.keys(SETS) as (keyof typeof SETS)[];
+const SET_IDS = keysOf(SETS);
 
 export const fromSymbols = defineTemplate({
   id: 'rear-wiring-from-symbols',

@@ -1,6 +1,7 @@
-import { COLOUR_NAMES, isPilot } from '../../../drawing/rear';
+import { isPilot } from '../../../drawing/rear';
 import type { Hookup, Lit, Mounted, Terminal } from '../../../drawing/rear';
-import { unique } from '../../../wiring';
+import { COLOUR_NAMES } from '../../../electrical';
+import { unique } from '../../../lists';
 import type { Fault } from './simulate';
 
 export const FAULTS: Record<Fault, [name: string, reason: string]> = {

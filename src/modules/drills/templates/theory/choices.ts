@@ -1,7 +1,7 @@
 import { numericOptions } from '../../numeric';
 import type { Outcome } from '../../numeric';
-import { believable } from '../believable';
-import { isNeat, rounded, say } from './wording';
+import { believable } from '../shared/believable';
+import { isNeat, rounded, say } from '../shared/wording';
 
 /** A slip that does not apply to these givens is `false`. */
 export type Slip = Outcome | false;

@@ -1,12 +1,7 @@
 import * as v from 'valibot';
 
-export const positive = v.pipe(v.number(), v.gtValue(0));
-
 /** Where in a template's list of wrong formulas the three that are shown begin. */
 export const firstSlip = v.optional(v.pipe(v.number(), v.integer(), v.minValue(0)), 0);
-
-export const namesOf = <Name extends string>(table: Record<Name, unknown>) =>
-  Object.keys(table) as Name[];
 
 const THROWS = 60;
 

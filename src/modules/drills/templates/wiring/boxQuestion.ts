@@ -1,14 +1,9 @@
 import type { Figure, Option } from '../../../course';
 import { connectorSet, markedSleeves, sleeveSet } from '../../../drawing/objects';
+import { sizeNumber } from '../../../electrical';
+import { unique } from '../../../lists';
 import type { Random } from '../../../random';
-import {
-  CRIMP_MARKS,
-  jointsIn,
-  partsName,
-  sizeFigure,
-  SLEEVE_SIZES,
-  unique,
-} from '../../../wiring';
+import { CRIMP_MARKS, jointsIn, partsName, SLEEVE_SIZES } from '../../../wiring';
 import type { BoxAsk, BoxProblem, Joint, Wiring } from '../../../wiring';
 import { boxSlips } from './boxSlips';
 import { cableOf } from './fairness';
@@ -56,7 +51,7 @@ const WORDINGS: Record<BoxAsk, Wording> = {
 
 function conditionsOf(joints: Joint[]): string[] {
   const wires = unique(
-    joints.flatMap(({ runs }) => runs.map(run => `${cableOf(run)}${sizeFigure(run.size)}`)),
+    joints.flatMap(({ runs }) => runs.map(run => `${cableOf(run)}${sizeNumber(run.size)}`)),
   );
   const thin = wires.filter(wire => wire.endsWith('1.6'));
   const usual = thin.join() === 'VVF1.6' ? ' VVF1.6 ' : '直径 1.6 mm ';

@@ -1,3 +1,4 @@
+import { unique } from '../../../lists';
 import {
   CRIMP_MARKS,
   destinationName,
@@ -11,7 +12,6 @@ import {
   partFor,
   SLEEVE_SIZES,
   treeOf,
-  unique,
   wiringsOf,
 } from '../../../wiring';
 import type { BoxAsk, BoxProblem, Joint, Net, Role, Run, Wiring } from '../../../wiring';

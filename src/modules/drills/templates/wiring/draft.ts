@@ -1,8 +1,9 @@
 import hash from '@emotion/hash';
 import { layOut, singleLineFigure, wiringDiagram } from '../../../drawing/wiring';
+import { unique } from '../../../lists';
 import { createRandom } from '../../../random';
 import { circled } from '../../../text';
-import { PILOT_MODES, unique, workingOf } from '../../../wiring';
+import { PILOT_MODES, workingOf } from '../../../wiring';
 import type { Ask, Problem } from '../../../wiring';
 import type { Draft } from '../../draft';
 import { poseBox } from './boxQuestion';

@@ -1,12 +1,5 @@
-import {
-  answerTo,
-  conductorsIn,
-  jointsIn,
-  partFor,
-  runBetween,
-  sleeveFor,
-  unique,
-} from '../../../wiring';
+import { unique } from '../../../lists';
+import { answerTo, conductorsIn, jointsIn, partFor, runBetween, sleeveFor } from '../../../wiring';
 import type { Joint, Problem, Run, Wiring } from '../../../wiring';
 
 export const PICTURED_CABLES = ['VVF', 'VVR', 'CV'] as const;

@@ -1,5 +1,6 @@
 import type { Option } from '../../../course';
 import { cableSet } from '../../../drawing/objects';
+import { unique } from '../../../lists';
 import type { Random } from '../../../random';
 import {
   cablesFor,
@@ -11,7 +12,6 @@ import {
   netName,
   netNames,
   runBetween,
-  unique,
 } from '../../../wiring';
 import type { Net, Run, RunProblem, Wiring } from '../../../wiring';
 import { cableOf, MOST_CORES, PICTURED_CABLES } from './fairness';

@@ -1,5 +1,6 @@
+import { first, leastBy, sum, unique } from '../../../lists';
 import type { Random } from '../../../random';
-import { CRIMP_MARKS, first, leastBy, partFor, sum, unique } from '../../../wiring';
+import { CRIMP_MARKS, partFor } from '../../../wiring';
 import type { BoxAsk, Joint } from '../../../wiring';
 import type { Slip } from './boxSlips';
 import { MOST_PARTS, MOST_PORTS } from './fairness';

@@ -1,6 +1,7 @@
 import type { Figure, Table } from '../../../../course';
 import { join, label, labelWidth, lineArt, rect, STRESS } from '../../../../drawing';
 import type { Svg } from '../../../../drawing';
+import { sum } from '../../../../lists';
 import { plainText } from '../../../../text';
 
 export const FIGURE_WIDTH = 340;
@@ -28,7 +29,7 @@ function cells({ head, rows, stressed }: Grid, top: number): Svg {
   const needs = head.map(
     (_, column) => 8 + Math.max(...lines.map(line => labelWidth(line[column] ?? '', TEXT_SIZE))),
   );
-  const needsBefore = (column: number) => needs.slice(0, column).reduce((a, b) => a + b, 0);
+  const needsBefore = (column: number) => sum(needs.slice(0, column));
   const edge = (column: number) =>
     MARGIN + ((FIGURE_WIDTH - 2 * MARGIN) * needsBefore(column)) / needsBefore(head.length);
   const cell = (text: string, line: number, column: number) => {

@@ -1,10 +1,10 @@
 import * as v from 'valibot';
 import { AC_ELEMENTS, BY_HAND, sineWave } from '../../../../electrical/theory';
 import { defineTemplate } from '../../../template';
+import { positive } from '../../shared/givens';
+import { comesTo, say } from '../../shared/wording';
 import { numberChoices } from '../choices';
-import { positive } from '../givens';
 import { KINDS } from '../schematic/net';
-import { comesTo, say } from '../wording';
 
 const skill = 'ac-reactance-phase';
 const REACTIVE = ['coil', 'capacitor'] as const;

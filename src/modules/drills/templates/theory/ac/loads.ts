@@ -1,13 +1,14 @@
 import * as v from 'valibot';
 import { acCircuit } from '../../../../electrical/theory';
 import type { Random } from '../../../../random';
-import { positive, until } from '../givens';
+import { positive } from '../../shared/givens';
+import { say } from '../../shared/wording';
+import { until } from '../givens';
 import { ladder } from '../schematic/ladder';
 import { part, series } from '../schematic/net';
 import type { Element, Section } from '../schematic/net';
 import { stacked } from '../schematic/panel';
 import { triangle } from '../schematic/triangle';
-import { say } from '../wording';
 
 /** The legs of right triangles whose hypotenuse is whole too. As on the paper, most are 3:4:5. */
 const LEGS = [

@@ -2,9 +2,10 @@ import * as v from 'valibot';
 import { lineArt, STRESS } from '../../../../drawing';
 import { AC_ELEMENTS } from '../../../../electrical/theory';
 import type { AcElement } from '../../../../electrical/theory';
+import { keysOf } from '../../../../lists';
 import { defineTemplate } from '../../../template';
 import { startingAt } from '../choices';
-import { firstSlip, namesOf } from '../givens';
+import { firstSlip } from '../givens';
 import { KINDS, part } from '../schematic/net';
 import { stacked, WIDTH } from '../schematic/panel';
 import type { Panel } from '../schematic/panel';
@@ -47,9 +48,9 @@ const TAUGHT = {
 const waveOfElement = defineTemplate({
   id: 'wave-of-element',
   skill,
-  givens: v.object({ element: v.picklist(namesOf(AC_ELEMENTS)) }),
+  givens: v.object({ element: v.picklist(keysOf(AC_ELEMENTS)) }),
   roll: random => ({
-    element: random.pick<AcElement>(['coil', 'capacitor', ...namesOf(AC_ELEMENTS)]),
+    element: random.pick<AcElement>(['coil', 'capacitor', ...keysOf(AC_ELEMENTS)]),
   }),
   ask({ element }) {
     const phase = phaseOf(AC_ELEMENTS[element].lead);

@@ -1,10 +1,10 @@
 import { acCircuit } from '../../../../electrical/theory';
 import type { Draft } from '../../../draft';
 import { defineTemplate } from '../../../template';
+import { say } from '../../shared/wording';
 import { numberChoices } from '../choices';
 import { until } from '../givens';
 import { part } from '../schematic/net';
-import { say } from '../wording';
 import {
   AC_SOURCE,
   onSupply,

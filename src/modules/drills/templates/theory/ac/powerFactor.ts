@@ -1,7 +1,7 @@
 import type { Draft } from '../../../draft';
 import { defineTemplate } from '../../../template';
+import { comesTo, say } from '../../shared/wording';
 import { percentChoices } from '../choices';
-import { comesTo, say } from '../wording';
 import {
   AC_SOURCE,
   impedanceStep,

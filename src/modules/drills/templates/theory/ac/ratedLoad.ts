@@ -3,10 +3,11 @@ import { acCircuit, BY_HAND } from '../../../../electrical/theory';
 import type { Random } from '../../../../random';
 import type { Draft } from '../../../draft';
 import { defineTemplate } from '../../../template';
+import { positive } from '../../shared/givens';
+import { isNeat, say } from '../../shared/wording';
 import { numberChoices, percentChoices } from '../choices';
-import { positive, until } from '../givens';
+import { until } from '../givens';
 import { part } from '../schematic/net';
-import { isNeat, say } from '../wording';
 import { AC_SOURCE, onSupply } from './loads';
 
 /** A load known only by its voltage, current and power factor. */

@@ -2,10 +2,10 @@ import * as v from 'valibot';
 import { BY_HAND } from '../../../../electrical/theory';
 import type { Draft } from '../../../draft';
 import { defineTemplate } from '../../../template';
+import { positive } from '../../shared/givens';
+import { about, say } from '../../shared/wording';
 import { misfits, numberChoices } from '../choices';
-import { positive } from '../givens';
 import { part } from '../schematic/net';
-import { about, say } from '../wording';
 import { AC_SOURCE, rollSeriesLoad, seriesFigure, seriesLoad, solveSeries } from './loads';
 import type { SeriesLoad } from './loads';
 

@@ -4,13 +4,14 @@ import type { Random } from '../../../../random';
 import type { Draft } from '../../../draft';
 import type { Outcome } from '../../../numeric';
 import { defineTemplate } from '../../../template';
+import { positive } from '../../shared/givens';
+import { isNeat, say } from '../../shared/wording';
 import { misfits, numberChoices } from '../choices';
-import { positive, until } from '../givens';
+import { until } from '../givens';
 import { ladder } from '../schematic/ladder';
 import { energised, ohmsOf, part, resistorsOf, series } from '../schematic/net';
 import type { Element } from '../schematic/net';
 import { stacked } from '../schematic/panel';
-import { isNeat, say } from '../wording';
 import { battery, voltageShares } from './figures';
 import {
   forkSteps,

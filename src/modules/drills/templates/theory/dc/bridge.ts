@@ -10,8 +10,8 @@ import {
   wire,
 } from '../../../../drawing/circuit';
 import { solveNetwork } from '../../../../electrical/theory';
+import { say } from '../../shared/wording';
 import { stacked } from '../schematic/panel';
-import { say } from '../wording';
 
 type Pair = readonly [upper: number, lower: number];
 

@@ -1,13 +1,13 @@
 import * as v from 'valibot';
 import type { Outcome } from '../../../numeric';
 import { defineTemplate } from '../../../template';
+import { say } from '../../shared/wording';
 import { numberChoices } from '../choices';
 import { until } from '../givens';
 import { ladder } from '../schematic/ladder';
 import { energised, isGroup, ohmsOf, resistorsOf } from '../schematic/net';
 import type { Net } from '../schematic/net';
 import { stacked } from '../schematic/panel';
-import { say } from '../wording';
 import { currentPath, merging } from './figures';
 import {
   idleSteps,

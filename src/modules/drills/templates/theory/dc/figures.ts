@@ -1,4 +1,5 @@
 import { STRESS } from '../../../../drawing';
+import { say } from '../../shared/wording';
 import { ladder } from '../schematic/ladder';
 import {
   elementsOf,
@@ -12,7 +13,6 @@ import {
 import type { Net, Section } from '../schematic/net';
 import { legend, stacked } from '../schematic/panel';
 import type { Panel } from '../schematic/panel';
-import { say } from '../wording';
 
 const IDLE = '#757575';
 

@@ -1,7 +1,7 @@
 import { resistiveLoad } from '../../../../electrical/theory';
 import type { DcQuantity } from '../../../../electrical/theory';
-import { namesOf } from '../givens';
-import { isClose, QUANTITIES } from '../wording';
+import { keysOf } from '../../../../lists';
+import { isClose, QUANTITIES } from '../../shared/wording';
 
 /** One of a formula's two factors. A power of ±0.5 stands under a root. */
 type Factor = readonly [quantity: DcQuantity, power: number];
@@ -14,7 +14,7 @@ export const valueOf = (formula: Monomial, read: (quantity: DcQuantity) => numbe
 
 /** The formula for one quantity that does without another, found by trying it on a circuit. */
 export function formulaFor(asked: DcQuantity, without: DcQuantity): Monomial {
-  const [x, y, extra] = namesOf(QUANTITIES).filter(one => one !== asked && one !== without);
+  const [x, y, extra] = keysOf(QUANTITIES).filter(one => one !== asked && one !== without);
   if (!x || !y || extra) throw new Error('The quantity left out cannot be the one asked');
   const probe = resistiveLoad({ amps: 2, ohms: 3 });
   return POWERS.flatMap(first =>
@@ -27,7 +27,7 @@ export function formulaFor(asked: DcQuantity, without: DcQuantity): Monomial {
     .flat();
 }
 
-export const othersThan = (asked: DcQuantity) => namesOf(QUANTITIES).filter(one => one !== asked);
+export const othersThan = (asked: DcQuantity) => keysOf(QUANTITIES).filter(one => one !== asked);
 
 /** In letters, or with `spell` in numbers. */
 export function written(formula: Monomial, spell?: (quantity: DcQuantity) => string): string {

@@ -1,17 +1,19 @@
 import * as v from 'valibot';
 import { resistiveLoad } from '../../../../electrical/theory';
 import type { DcQuantity } from '../../../../electrical/theory';
+import { keysOf } from '../../../../lists';
 import type { Random } from '../../../../random';
 import type { Outcome } from '../../../numeric';
 import { defineTemplate } from '../../../template';
+import { positive } from '../../shared/givens';
+import { about, isNeat, QUANTITIES, say } from '../../shared/wording';
 import { formulaChoices, misfits, numberChoices, startingAt } from '../choices';
 import type { Formula } from '../choices';
-import { firstSlip, namesOf, positive, until } from '../givens';
-import { about, isNeat, QUANTITIES, say } from '../wording';
+import { firstSlip, until } from '../givens';
 import { corruptions, formulaFor, othersThan, valueOf, written } from './ohmFormulas';
 
 const skill = 'ohm-power-formulas';
-const quantity = v.picklist(namesOf(QUANTITIES));
+const quantity = v.picklist(keysOf(QUANTITIES));
 
 /** The law that links the other three quantities, by the one that it leaves out. */
 const LAW_WITHOUT = {
@@ -27,7 +29,7 @@ const TAUGHT = {
 };
 
 function rollAsking(random: Random) {
-  const asked = random.pick(namesOf(QUANTITIES));
+  const asked = random.pick(keysOf(QUANTITIES));
   return { asked, without: random.pick(othersThan(asked)) };
 }
 

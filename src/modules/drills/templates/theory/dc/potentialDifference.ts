@@ -2,9 +2,10 @@ import * as v from 'valibot';
 import type { Random } from '../../../../random';
 import type { Draft } from '../../../draft';
 import { defineTemplate } from '../../../template';
+import { positive } from '../../shared/givens';
+import { say } from '../../shared/wording';
 import { numberChoices } from '../choices';
-import { positive, until } from '../givens';
-import { say } from '../wording';
+import { until } from '../givens';
 import { bridgeFigure, potentials } from './bridge';
 import type { Bridge } from './bridge';
 

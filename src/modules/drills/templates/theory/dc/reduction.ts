@@ -1,8 +1,8 @@
 import { inParallel, inSeries } from '../../../../electrical/theory';
 import type { Outcome } from '../../../numeric';
+import { isNeat, say } from '../../shared/wording';
 import { elementsOf, isGroup, KINDS, ohmsOf, resistorsOf } from '../schematic/net';
 import type { Element, Group, Net } from '../schematic/net';
-import { isNeat, say } from '../wording';
 
 export const listed = (net: Net) =>
   resistorsOf(net)

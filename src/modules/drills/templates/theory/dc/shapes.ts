@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 import type { Random } from '../../../../random';
-import { positive } from '../givens';
+import { positive } from '../../shared/givens';
 import { elementsOf, netOf, parallel, part, resistorOf, series } from '../schematic/net';
 import type { Element, Net, Section } from '../schematic/net';
 

@@ -2,13 +2,14 @@ import * as v from 'valibot';
 import { inParallel } from '../../../../electrical/theory';
 import type { Outcome } from '../../../numeric';
 import { defineTemplate } from '../../../template';
+import { positive } from '../../shared/givens';
+import { say } from '../../shared/wording';
 import { numberChoices } from '../choices';
-import { positive, until } from '../givens';
+import { until } from '../givens';
 import { ladder } from '../schematic/ladder';
 import { elementsOf, energised, ohmsOf, resistorsOf } from '../schematic/net';
 import type { Net } from '../schematic/net';
 import { stacked } from '../schematic/panel';
-import { say } from '../wording';
 import { battery, currentPath } from './figures';
 import { idleSteps, livePart, reducesByHand, reductionSteps, totalCurrentStep } from './reduction';
 import {

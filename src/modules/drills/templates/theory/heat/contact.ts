@@ -4,10 +4,11 @@ import type { Random } from '../../../../random';
 import type { Draft } from '../../../draft';
 import type { Outcome } from '../../../numeric';
 import { defineTemplate } from '../../../template';
+import { positive } from '../../shared/givens';
+import { duration, isNeat, say } from '../../shared/wording';
 import { misfits, numberChoices } from '../choices';
-import { firstSlip, positive, until } from '../givens';
+import { firstSlip, until } from '../givens';
 import { rearrangements, solvedFor } from '../rearrange';
-import { duration, isNeat, say } from '../wording';
 
 const skill = 'contact-resistance-heat';
 const joint = v.object({ ohms: positive, amps: positive, minutes: positive });

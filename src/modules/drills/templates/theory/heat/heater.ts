@@ -2,10 +2,11 @@ import * as v from 'valibot';
 import { KJ_PER_KWH, resistiveLoad, WATER_SPECIFIC_HEAT } from '../../../../electrical/theory';
 import type { Outcome } from '../../../numeric';
 import { defineTemplate } from '../../../template';
+import { positive } from '../../shared/givens';
+import { duration, isNeat, QUANTITIES, say } from '../../shared/wording';
 import { misfits, numberChoices } from '../choices';
 import { formulaFor, written } from '../dc/ohmFormulas';
-import { positive, until } from '../givens';
-import { duration, isNeat, QUANTITIES, say } from '../wording';
+import { until } from '../givens';
 
 const skill = 'heater-energy';
 const source = 'ジュールの法則';

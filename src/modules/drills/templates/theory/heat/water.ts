@@ -3,10 +3,11 @@ import { KJ_PER_KWH, resistiveLoad, WATER_SPECIFIC_HEAT } from '../../../../elec
 import type { Random } from '../../../../random';
 import type { Draft } from '../../../draft';
 import { defineTemplate } from '../../../template';
+import { positive } from '../../shared/givens';
+import { isNeat, say } from '../../shared/wording';
 import { misfits, numberChoices } from '../choices';
 import type { Slip } from '../choices';
-import { positive, until } from '../givens';
-import { isNeat, say } from '../wording';
+import { until } from '../givens';
 
 /** `kg` of water go from one temperature to another; `percent` of the heat reaches them. */
 const tank = v.object({

@@ -1,6 +1,5 @@
 import { group, join } from '../../../../drawing';
 import {
-  along,
   capacitor,
   closedSwitch,
   coil,
@@ -13,6 +12,7 @@ import {
   wire,
 } from '../../../../drawing/circuit';
 import type { Part } from '../../../../drawing/circuit';
+import { along } from '../../../../drawing/geometry';
 import type { Element } from './net';
 
 export const plainWire: Part = (from, to, marking) =>

@@ -1,6 +1,7 @@
 import type { Children, Point } from '../../../../drawing';
 import { acSource, cell, junction, terminal, voltageArrow } from '../../../../drawing/circuit';
 import type { Side } from '../../../../drawing/circuit';
+import { sum } from '../../../../lists';
 import { describe } from './describe';
 import { partFor, plainWire } from './element';
 import { elementsOf, isGroup, netOf, series } from './net';
@@ -19,8 +20,6 @@ const RUNG_PART = 42;
 /** In the widths of one element. */
 const LEAD = 0.2;
 const SPAN = { drop: 20, reach: 35 };
-
-const sum = (values: number[]) => values.reduce((total, value) => total + value, 0);
 
 function sizeOf(net: Net): { units: number; rows: number } {
   if (!isGroup(net)) return { units: net.kind === 'arrow' ? 0.8 : 1, rows: 1 };

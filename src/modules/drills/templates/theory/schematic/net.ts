@@ -1,6 +1,6 @@
 import { inParallel, inSeries, solveNetwork } from '../../../../electrical/theory';
 import type { NetworkBranch } from '../../../../electrical/theory';
-import { say } from '../wording';
+import { say } from '../../shared/wording';
 
 /** Each kind's name and its resistance to direct current. `gap` is the open terminals a and b. */
 export const KINDS = {

@@ -2,6 +2,7 @@ import type { Figure } from '../../../../course';
 import { lineArt, place } from '../../../../drawing';
 import type { Children } from '../../../../drawing';
 import { caption } from '../../../../drawing/circuit';
+import { sumOf } from '../../../../lists';
 
 export const WIDTH = 340;
 
@@ -20,7 +21,7 @@ export const legend = (label: string, colour?: string): Panel => ({
 });
 
 export function stacked(...panels: Panel[]): Figure {
-  const topOf = (count: number) => panels.slice(0, count).reduce((y, one) => y + one.height, 0);
+  const topOf = (count: number) => sumOf(panels.slice(0, count), one => one.height);
   const placed = panels.map(({ art }, at) => place([0, topOf(at)], art));
   return {
     image: lineArt(WIDTH, topOf(panels.length), placed),

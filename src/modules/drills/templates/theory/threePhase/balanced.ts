@@ -3,12 +3,12 @@ import { BY_HAND, threePhaseLoad } from '../../../../electrical/theory';
 import type { ThreePhaseConnection } from '../../../../electrical/theory';
 import type { Random } from '../../../../random';
 import { roundTo } from '../../../../text';
+import { positive } from '../../shared/givens';
+import { rounded, say } from '../../shared/wording';
 import { impedanceStep, impedanceTriangle, rollLegs } from '../ac/loads';
-import { positive } from '../givens';
 import { ladder } from '../schematic/ladder';
 import { part, series } from '../schematic/net';
 import { legend, stacked } from '../schematic/panel';
-import { rounded, say } from '../wording';
 import { threePhaseFigure } from './figure';
 
 export const phaseEntries = {

@@ -3,9 +3,9 @@ import type { Random } from '../../../../random';
 import { roundTo } from '../../../../text';
 import type { Draft } from '../../../draft';
 import { defineTemplate } from '../../../template';
+import { comesTo, isNeat, say } from '../../shared/wording';
 import { numberChoices } from '../choices';
 import { until } from '../givens';
-import { comesTo, isNeat, say } from '../wording';
 import { balanced, rollPhase, suppliedLoad } from './balanced';
 import type { SuppliedLoad } from './balanced';
 

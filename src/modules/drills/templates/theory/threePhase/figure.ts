@@ -1,6 +1,5 @@
 import type { Children, Point } from '../../../../drawing';
 import {
-  along,
   breakMark,
   caption,
   coil,
@@ -13,6 +12,7 @@ import {
   wire,
 } from '../../../../drawing/circuit';
 import type { Side } from '../../../../drawing/circuit';
+import { along } from '../../../../drawing/geometry';
 import type { ThreePhaseConnection } from '../../../../electrical/theory';
 import type { Panel } from '../schematic/panel';
 

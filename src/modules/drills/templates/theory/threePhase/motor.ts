@@ -3,10 +3,11 @@ import { BY_HAND, threePhasePower } from '../../../../electrical/theory';
 import type { Random } from '../../../../random';
 import type { Draft } from '../../../draft';
 import { defineTemplate } from '../../../template';
+import { positive } from '../../shared/givens';
+import { comesTo, rounded, say } from '../../shared/wording';
 import { numberChoices, percentChoices } from '../choices';
-import { firstSlip, positive } from '../givens';
+import { firstSlip } from '../givens';
 import { rearrangements, solvedFor } from '../rearrange';
-import { comesTo, rounded, say } from '../wording';
 import { THREE_PHASE_SOURCE } from './balanced';
 
 const skill = 'three-phase-power-factor';

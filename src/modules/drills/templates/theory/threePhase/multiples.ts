@@ -1,7 +1,7 @@
 import type { Outcome } from '../../../numeric';
+import { isClose } from '../../shared/wording';
 import { formulaChoices } from '../choices';
 import type { Formula } from '../choices';
-import { isClose } from '../wording';
 
 export const ROOT_3 = Math.sqrt(3);
 

@@ -1,15 +1,17 @@
 import * as v from 'valibot';
 import { afterBreak, BY_HAND } from '../../../../electrical/theory';
 import type { ThreePhaseConnection } from '../../../../electrical/theory';
+import { keysOf } from '../../../../lists';
 import type { Random } from '../../../../random';
 import type { Outcome } from '../../../numeric';
 import { defineTemplate } from '../../../template';
+import { positive } from '../../shared/givens';
+import { isNeat, QUANTITIES, say } from '../../shared/wording';
 import { numberChoices } from '../choices';
-import { firstSlip, namesOf, positive } from '../givens';
+import { firstSlip } from '../givens';
 import { ladder } from '../schematic/ladder';
 import { parallel, part, series } from '../schematic/net';
 import { legend, stacked } from '../schematic/panel';
-import { isNeat, QUANTITIES, say } from '../wording';
 import { THREE_PHASE_SOURCE } from './balanced';
 import { armOf, BREAK_QUESTIONS } from './breaks';
 import type { BreakQuestion, Corners } from './breaks';
@@ -23,13 +25,13 @@ const CORNERS = {
 };
 
 const broken = v.object({
-  asked: v.picklist(namesOf(BREAK_QUESTIONS)),
-  at: v.picklist(namesOf(CORNERS)),
+  asked: v.picklist(keysOf(BREAK_QUESTIONS)),
+  at: v.picklist(keysOf(CORNERS)),
 });
 
 const rollBreak = (random: Random) => ({
-  asked: random.pick(namesOf(BREAK_QUESTIONS)),
-  at: random.pick(namesOf(CORNERS)),
+  asked: random.pick(keysOf(BREAK_QUESTIONS)),
+  at: random.pick(keysOf(CORNERS)),
 });
 
 /** The single-phase circuit that is left when the line to `far` breaks. */

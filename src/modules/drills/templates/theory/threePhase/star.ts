@@ -2,9 +2,10 @@ import * as v from 'valibot';
 import { BY_HAND, threePhaseLoad } from '../../../../electrical/theory';
 import { roundTo } from '../../../../text';
 import { defineTemplate } from '../../../template';
+import { positive } from '../../shared/givens';
+import { comesTo, isNeat, say } from '../../shared/wording';
 import { numberChoices } from '../choices';
-import { positive, until } from '../givens';
-import { comesTo, isNeat, say } from '../wording';
+import { until } from '../givens';
 import { balanced, phaseEntries, rollPhase, suppliedLoad } from './balanced';
 
 const skill = 'star-current-voltage';

@@ -2,10 +2,11 @@ import * as v from 'valibot';
 import { BY_HAND } from '../../../../electrical/theory';
 import { roundTo } from '../../../../text';
 import { defineTemplate } from '../../../template';
+import { positive } from '../../shared/givens';
+import { comesTo, say } from '../../shared/wording';
 import { formulaChoices } from '../choices';
 import type { Formula } from '../choices';
-import { positive, until } from '../givens';
-import { comesTo, say } from '../wording';
+import { until } from '../givens';
 import { measure, sizeDigits, solveWire, WIRE_LAW, wireText } from './sizes';
 import type { SizedWire } from './sizes';
 

@@ -1,11 +1,13 @@
 import * as v from 'valibot';
 import { BY_HAND, RESISTIVITY } from '../../../../electrical/theory';
+import { keysOf } from '../../../../lists';
 import { defineTemplate } from '../../../template';
+import { positive } from '../../shared/givens';
+import { comesTo, say } from '../../shared/wording';
 import { misfits, numberChoices } from '../choices';
-import { firstSlip, namesOf, positive } from '../givens';
+import { firstSlip } from '../givens';
 import { rearrangements, solvedFor } from '../rearrange';
 import type { Flaw } from '../rearrange';
-import { comesTo, say } from '../wording';
 import { measure, sizeDigits, solveWire, WIRE_LAW, wireText } from './sizes';
 
 const skill = 'resistivity-formula';
@@ -54,15 +56,15 @@ const formula = defineTemplate({
   id: 'resistivity-rearranged',
   skill,
   givens: v.object({
-    asked: v.picklist(namesOf(SYMBOLS)),
+    asked: v.picklist(keysOf(SYMBOLS)),
     by: measure,
-    units: v.picklist(namesOf(UNITS)),
+    units: v.picklist(keysOf(UNITS)),
     firstSlip,
   }),
   roll: random => ({
-    asked: random.pick(namesOf(SYMBOLS)),
+    asked: random.pick(keysOf(SYMBOLS)),
     by: random.pick(['diameter', 'diameter', 'area'] as const),
-    units: random.pick(['mixed' as const, ...namesOf(UNITS)]),
+    units: random.pick(['mixed' as const, ...keysOf(UNITS)]),
     firstSlip: random.int(0, 5),
   }),
   ask({ asked, by, units, firstSlip: first }) {
@@ -73,7 +75,7 @@ const formula = defineTemplate({
       length: '長さ L［m］',
       resistance: '電気抵抗 R［Ω］',
     };
-    const givens = namesOf(named)
+    const givens = keysOf(named)
       .filter(one => one !== asked)
       .map(one => named[one]);
     const equation = resistanceEquation(round, tens);

@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 import { BY_HAND, roundWire } from '../../../../electrical/theory';
-import { say } from '../wording';
+import { say } from '../../shared/wording';
 
 /** A solid wire is sized by its diameter in mm, a stranded one by its area in mm². */
 export const measure = v.picklist(['diameter', 'area']);

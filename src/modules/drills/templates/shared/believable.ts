@@ -1,4 +1,4 @@
-import type { Outcome } from '../numeric';
+import type { Outcome } from '../../numeric';
 
 /** The paper hardly ever offers a number more than about four times, or a quarter of, its key. */
 const WIDEST_RATIO = 4.5;

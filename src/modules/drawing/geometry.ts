@@ -1,4 +1,4 @@
-import type { Point } from '../svg';
+import type { Point } from './svg';
 
 export const distance = (from: Point, to: Point) => Math.hypot(to[0] - from[0], to[1] - from[1]);
 
@@ -11,3 +11,11 @@ export const along = (from: Point, to: Point, share = 0.5): Point => [
 /** Clockwise from the x axis, in degrees. */
 export const bearing = (from: Point, to: Point) =>
   (Math.atan2(to[1] - from[1], to[0] - from[0]) * 180) / Math.PI;
+
+export const radians = (degrees: number) => (degrees * Math.PI) / 180;
+
+/** The point at `radius` from a centre, in degrees clockwise from twelve o'clock. */
+export function polar([x, y]: Point, radius: number, degrees: number): Point {
+  const angle = radians(degrees);
+  return [x + radius * Math.sin(angle), y - radius * Math.cos(angle)];
+}

@@ -1,7 +1,7 @@
 import type { Option } from '../../../course';
 
 /** Candidates as choices, where a rule picks the key. Throws unless it picks exactly one. */
-export function oddOneOut<T>(
+export function pickedBy<T>(
   candidates: readonly T[],
   isKey: (candidate: T) => boolean,
   option: (candidate: T) => Option,

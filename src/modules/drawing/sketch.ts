@@ -1,8 +1,8 @@
-import type { Figure } from '../../../src/modules/course';
-import { join, line, lineArt, path, place, rect, STRESS } from '../../../src/modules/drawing';
-import type { Children, Point } from '../../../src/modules/drawing';
-import { caption, voltageArrow } from '../../../src/modules/drawing/circuit';
-import type { Side } from '../../../src/modules/drawing/circuit';
+import type { Figure } from '../course';
+import { join, line, lineArt, path, place, rect, STRESS } from '.';
+import type { Children, Point } from '.';
+import { caption, voltageArrow } from './circuit';
+import type { Side } from './circuit';
 
 export const TINTS = {
   steel: '#C9D1D8',

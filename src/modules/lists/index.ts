@@ -2,6 +2,16 @@ export const unique = <T>(values: readonly T[]) => [...new Set(values)];
 
 export const sum = (values: readonly number[]) => values.reduce((total, one) => total + one, 0);
 
+export const sumOf = <T>(values: readonly T[], amount: (value: T) => number) =>
+  values.reduce((total, value) => total + amount(value), 0);
+
+/** Greatest first. Equals keep their order. */
+export const rankedBy = <T>(values: readonly T[], worth: (value: T) => number) =>
+  values
+    .map(value => ({ value, worth: worth(value) }))
+    .sort((a, b) => b.worth - a.worth)
+    .map(({ value }) => value);
+
 /** Every value that shares the lowest score, in the order given. */
 export function leastBy<T>(values: readonly T[], score: (value: T) => number): T[] {
   const scores = values.map(score);
@@ -29,3 +39,8 @@ export function permutations<T>(values: readonly T[]): T[][] {
 /** Each value with the one after it. */
 export const neighbours = <T>(values: readonly T[]) =>
   values.slice(1).map((next, at): [T, T] => [values[at] as T, next]);
+
+export const keysOf = <Key extends string>(table: Record<Key, unknown>) =>
+  Object.keys(table) as Key[];
+
+export const copies = <const T>(length: number, value: T) => Array.from({ length }, () => value);
