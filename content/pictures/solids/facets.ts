@@ -8,7 +8,7 @@ import type { Vector } from './vector';
 // Points here are in view space: x right, y up and z towards the viewer. A picture holds thousands
 // of facets, so their markup is written directly and not through `element`.
 
-export interface Facet {
+interface Facet {
   depth: number;
   svg: Svg;
 }

@@ -6,7 +6,7 @@ import { freshAnswers } from './evidence';
 import { memoriesOf } from './learner';
 import type { Learner } from './learner';
 
-export type Forecast =
+type Forecast =
   | { isReady: false; answersNeeded: number }
   | {
       isReady: true;

@@ -3,7 +3,7 @@ import { memoriesOf } from './learner';
 import type { Learner } from './learner';
 import { cardAtDawn, isDue } from './schedule';
 
-export interface Goal {
+interface Goal {
   /** Answers for today, and how many of them are still to give. */
   target: number;
   remaining: number;

@@ -1,6 +1,5 @@
 export * from './forecast';
 export { todaysGoal } from './goal';
-export type { Goal } from './goal';
 export type { Learner } from './learner';
 export { rankedBy, sumOf } from '../lists';
 export * from './mastery';

@@ -9,7 +9,7 @@ import { unlearntMembers } from './members';
 import type { SkillMemory } from './memory';
 import { isDue, returnsNextDay } from './schedule';
 
-export type Stage = 'new' | 'learning' | 'learnt';
+type Stage = 'new' | 'learning' | 'learnt';
 
 const GAINS_SHOWN = 3;
 /** In days. No single day's answers reach it. */

@@ -25,7 +25,7 @@ export const MATERIALS = {
 export type Material = keyof typeof MATERIALS;
 
 /** How light falls: on a lying or a standing cylinder, a flat face, or a dome. */
-export type Form = 'lying' | 'standing' | 'flat' | 'dome';
+type Form = 'lying' | 'standing' | 'flat' | 'dome';
 
 const stop = (offset: number, stopColor: string, stopOpacity?: number) =>
   element('stop', { offset, stopColor, stopOpacity });

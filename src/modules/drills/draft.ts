@@ -12,7 +12,7 @@ export interface Draft extends Omit<Quiz, 'id' | 'source'> {
   wiring?: unknown;
 }
 
-export type Identity = Pick<Question, 'id' | 'topic' | 'skill' | 'member'>;
+type Identity = Pick<Question, 'id' | 'topic' | 'skill' | 'member'>;
 
 const WRONG_COUNT = LABELS.length - 1;
 

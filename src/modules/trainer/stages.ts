@@ -3,7 +3,7 @@ import { deviceName, devicesOn, isSwitch, ROLE_NAMES, ROLES } from '../wiring';
 import type { Circuit, Device, DeviceType, Net, Role, Wiring } from '../wiring';
 
 /** One kind of wire, drawn throughout the circuit. */
-export interface Stage {
+interface Stage {
   role: Role;
   title: string;
   /** The rule alone, for a candidate who is to apply it. */

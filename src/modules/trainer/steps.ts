@@ -5,7 +5,7 @@ import { answerTo, problemSchema, ROLES, workingOf } from '../wiring';
 import type { Problem } from '../wiring';
 import { stagesOf } from './stages';
 
-export interface WiringStep {
+interface WiringStep {
   title: string;
   /** The last step's has a line for each joint or conductor. */
   text: string;

@@ -34,7 +34,7 @@ function outcomeOf(problem: Problem, wiring: Wiring) {
   return { wiring, counts, joints: parts.length, answer };
 }
 
-export interface Answer {
+interface Answer {
   /** Fewest conductors overall; among equals, the least at the asked place. */
   wiring: Wiring;
   /** Another wiring that is as good in both ways gives another answer. */

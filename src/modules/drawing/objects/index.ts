@@ -1,4 +1,3 @@
 export * from './cableEnd';
 export * from './pushInConnector';
-export { ringSleeve } from './ringSleeve';
 export * from './sets';

@@ -1,7 +1,7 @@
 export * from './layOut';
 export { WALL_THICKNESS } from './marks';
 export type { Mark } from './marks';
-export { boxOf, centreOf, cornersOf, grown, holds, moved } from './regions';
+export { boxOf, cornersOf, grown, holds, moved } from './regions';
 export * from './rooms';
 export { drawPlan, marksOf, sheetOf } from './sheet';
 export { covers, obstaclesOf } from './space';

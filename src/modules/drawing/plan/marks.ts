@@ -21,7 +21,7 @@ export interface Mark {
   draw(): Children;
 }
 
-export const TEXT_SIZE = 10.5;
+const TEXT_SIZE = 10.5;
 export const LINE_PITCH = 11;
 export const WALL_THICKNESS = 6;
 export const THIN = { strokeWidth: 0.6 };

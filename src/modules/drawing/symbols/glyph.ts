@@ -17,7 +17,7 @@ export interface Glyph {
   suffix?: string;
 }
 
-export const RADIUS = 10;
+const RADIUS = 10;
 export const SOLID = { fill: INK };
 export const OPEN = { fill: PAPER };
 

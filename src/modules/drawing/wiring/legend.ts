@@ -18,7 +18,7 @@ const COLOURS: Partial<Record<Role, string>> = {
 };
 const COLUMNS = [6, 120, 246];
 
-export const sample = (role: Role, [x, y]: Point) => wireStroke(role, `M${x} ${y}h24`);
+const sample = (role: Role, [x, y]: Point) => wireStroke(role, `M${x} ${y}h24`);
 
 /** What the strokes and dots mean, in rows that start at `top`. */
 export function legendOf({ wiring, width }: Layout, top: number) {

@@ -6,7 +6,7 @@ import { sumOf } from '../../lists';
 export type BothSides = readonly [first: number, second: number];
 
 /** A stretch of two-wire line with a load at its far end. */
-export interface LineSection {
+interface LineSection {
   wireOhm: number;
   loadA: number;
 }

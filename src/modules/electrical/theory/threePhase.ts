@@ -37,7 +37,7 @@ export const threePhasePower = (known: Known<ThreePhaseQuantity>, root3 = Math.s
 const LINES = ['a', 'b', 'c'];
 const ARMS = { star: ['ao', 'bo', 'co'], delta: ['ab', 'bc', 'ac'] };
 
-export interface BrokenLoad {
+interface BrokenLoad {
   connection: ThreePhaseConnection;
   lineVolts: number;
   ohms: number;

@@ -6,7 +6,7 @@ import { pairOf } from './sorting';
 import type { Sorting } from './sorting';
 
 /** The tool and the part for a joint, and a mistaken one of each with what is wrong with it. */
-export interface Crimp {
+interface Crimp {
   tool: string;
   part: string;
   wrongTool: [picture: string, why: string];

@@ -1,7 +1,7 @@
 import type { Option } from '../../../course';
 
 /** One part of an answer, and why its wrong value is wrong. */
-export interface Part<Value = string | number> {
+interface Part<Value = string | number> {
   right: Value;
   wrong: Value;
   slip: string;

@@ -4,7 +4,7 @@ import type { Svg } from '../../../../drawing';
 import { sum } from '../../../../lists';
 import { plainText } from '../../../../text';
 
-export const FIGURE_WIDTH = 340;
+const FIGURE_WIDTH = 340;
 
 /** Part of a figure, drawn from the top left, with the words that describe it. */
 export interface Sketch {
@@ -13,7 +13,7 @@ export interface Sketch {
   alt: string;
 }
 
-export interface Grid extends Table {
+interface Grid extends Table {
   /** Picks the cells to stress. The head is row −1. */
   stressed?: (row: number, column: number) => boolean;
 }

@@ -128,7 +128,7 @@ export function neutralMeterSketch(loads: readonly string[], outerLoad?: string)
   return { body, height: HEIGHT, alt: described(describeLoads(loads), third, METERED) };
 }
 
-export interface SwitchedLoad {
+interface SwitchedLoad {
   name: string;
   size: string;
 }

@@ -15,7 +15,7 @@ import type { Sketch } from './grid';
 import { described, flowing, given, resulting } from './marks';
 
 /** The labels of one section. It shows its `flow` and `effect`, its length, or its resistance. */
-export interface Stretch {
+interface Stretch {
   load: string;
   ohms?: string;
   length?: string;
