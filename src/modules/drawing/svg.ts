@@ -1,4 +1,5 @@
 import type { Region } from '../bank';
+import { perKey } from '../memo';
 
 /** A piece of SVG markup. Only what both resvg and react-native-svg draw may go in. */
 export type Svg = string;
@@ -17,18 +18,27 @@ const CAMEL_CASED = /^(viewBox|gradient|preserve|spread|std|pattern)|Units$/;
 const tidy = (value: string | number) =>
   typeof value === 'number' ? String(Math.round(value * 100) / 100) : value;
 
-const attributeName = (name: string) =>
-  CAMEL_CASED.test(name) ? name : name.replace(/[A-Z]/g, letter => `-${letter.toLowerCase()}`);
+const attributeName = perKey((name: string) =>
+  CAMEL_CASED.test(name) ? name : name.replace(/[A-Z]/g, letter => `-${letter.toLowerCase()}`),
+);
 
-export const join = (...children: Children[]): Svg =>
-  children.map(child => (typeof child === 'object' ? join(...child) : child || '')).join('');
+function markupOf(children: Children): Svg {
+  if (typeof children !== 'object') return children || '';
+  let markup = '';
+  for (const child of children) markup += markupOf(child);
+  return markup;
+}
+
+export const join = (...children: Children[]) => markupOf(children);
 
 /** Attribute names are camel-cased: `strokeWidth`. */
 export function element(name: string, attributes: Attributes, ...children: Children[]): Svg {
-  const written = Object.entries(attributes)
-    .map(([key, value]) => (value === undefined ? '' : ` ${attributeName(key)}="${tidy(value)}"`))
-    .join('');
-  const inner = join(children);
+  let written = '';
+  for (const key of Object.keys(attributes)) {
+    const value = attributes[key];
+    if (value !== undefined) written += ` ${attributeName(key)}="${tidy(value)}"`;
+  }
+  const inner = markupOf(children);
   return inner ? `<${name}${written}>${inner}</${name}>` : `<${name}${written}/>`;
 }
 

@@ -1,6 +1,7 @@
 import { fingerprint, generatedId, LABELS } from '../bank';
 import type { Question } from '../bank';
 import type { Course, Skill } from '../course';
+import { perObject } from '../memo';
 import type { Plan } from '../plan';
 import type { Random } from '../random';
 import { compose } from './draft';
@@ -22,6 +23,8 @@ type Taught = Pick<Skill, 'id' | 'topic'>;
 const THROWS_PER_MAKER = 12;
 const CALLOUTS = 20;
 
+const keptFingerprint = perObject(fingerprint);
+
 /** The wanted members first; then those that the run has asked least, for their weight. */
 function inTurn(makers: Maker[], { members = [], beside = [] }: Wishes, random: Random): Maker[] {
   const turn = ({ member, weight }: Maker) =>
@@ -40,7 +43,7 @@ export function createGenerator(course: Pick<Course, 'lessons' | 'items' | 'plan
   /** A fresh question on the skill, or undefined when the wishes leave none. */
   function question(skill: Taught, random: Random, wishes: Wishes = {}): Question | undefined {
     const lesson = course.lessons.find(one => one.skill === skill.id);
-    const taken = new Set(wishes.beside?.map(fingerprint));
+    const taken = new Set(wishes.beside?.map(keptFingerprint));
     const anyPlan = () =>
       skill.topic === 'diagram' && course.plans.length
         ? { plan: random.pick(course.plans), callout: random.int(1, CALLOUTS) }
@@ -48,7 +51,7 @@ export function createGenerator(course: Pick<Course, 'lessons' | 'items' | 'plan
 
     for (const { member, make } of inTurn(lesson ? makersOf(lesson) : [], wishes, random)) {
       for (let attempt = 0; attempt < THROWS_PER_MAKER; attempt++) {
-        const draft = make(random, { item, ...(wishes.on ?? anyPlan()) });
+        const draft = make(random, { item, planOnly: !!wishes.on, ...(wishes.on ?? anyPlan()) });
         if (!draft || (wishes.on && !draft.plan)) continue;
         const identity = { id: '', topic: skill.topic, skill: skill.id, member };
         const made = compose(draft, identity, random.int(0, LABELS.length - 1));

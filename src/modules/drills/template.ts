@@ -11,11 +11,15 @@ export interface Setting {
   /** The plan that a diagram question is asked on, and its callout's number (1 is ①). */
   plan?: Plan;
   callout?: number;
+  /** Only a question on that plan is wanted. */
+  planOnly?: boolean;
 }
 
 interface Definition<Givens> {
   id: string;
   skill: string;
+  /** A diagram question with a figure of its own, which is not drawn when `planOnly`. */
+  offPlan?: boolean;
   givens: v.GenericSchema<unknown, Givens>;
   /** Fresh givens for a drill; undefined when this throw, or this plan, offers none. */
   roll(random: Random, setting: Setting): NoInfer<Givens> | undefined;
@@ -31,7 +35,7 @@ export interface Template {
 }
 
 export function defineTemplate<Givens>(definition: Definition<Givens>): Template {
-  const { id, skill, givens: shape, roll, ask } = definition;
+  const { id, skill, offPlan, givens: shape, roll, ask } = definition;
   const withGivens = (givens: unknown, setting: Setting) => ask(v.parse(shape, givens), setting);
   return {
     id,
@@ -39,7 +43,8 @@ export function defineTemplate<Givens>(definition: Definition<Givens>): Template
     withGivens,
     fresh(random, setting) {
       const givens = roll(random, setting);
-      return givens === undefined ? undefined : withGivens(givens, setting);
+      if (givens === undefined || (offPlan && setting.planOnly)) return undefined;
+      return withGivens(givens, setting);
     },
   };
 }

@@ -1,6 +1,7 @@
 import { familyOf } from '../drawing/symbols';
 import type { Family, Kind } from '../drawing/symbols';
 import type { Circuit, DeviceType, Run as WiredRun } from '../wiring';
+import { perPart } from './memo';
 import {
   branchOf,
   deviceOf,
@@ -75,7 +76,7 @@ const hasEarthCore = (plan: Plan, { id, outlet }: Device) =>
   outlet?.earthing && feedOf(plan, id)?.cores === (outlet.poles ?? 2) + 1;
 
 /** A branch circuit for the wiring module. A place has the id of its device, or of its gang. */
-export function circuitOf(plan: Plan, letter: string): Circuit {
+export const circuitOf = perPart((plan, letter): Circuit => {
   const { board, branch } = branchOf(plan, letter);
   if (branch.supply === '1p3w') throw new Error(`${letter} is a three-wire feeder`);
   const wired = devicesOn(plan, letter).filter(
@@ -107,7 +108,7 @@ export function circuitOf(plan: Plan, letter: string): Circuit {
       ...wired.map(device => [placeOf(device), { x: device.at[0], y: device.at[1] }]),
     ]),
   };
-}
+});
 
 /** Switches whose symbols settle how many wires they take. Others vary with the model. */
 const PLAINLY_WIRED: readonly Kind[] = [
@@ -123,7 +124,7 @@ const PLAINLY_WIRED: readonly Kind[] = [
 ];
 
 /** The runs of a circuit whose conductors a reader of the sheet cannot be sure of. */
-function doubtfulRuns(plan: Plan, letter: string): Run[] {
+const doubtfulRuns = perPart((plan, letter): Run[] => {
   const devices = devicesOn(plan, letter);
   const withinGroup = ({ group }: Device) => {
     const paths = devices.filter(one => one.group === group).map(({ id }) => runsAbove(plan, id));
@@ -138,7 +139,7 @@ function doubtfulRuns(plan: Plan, letter: string): Run[] {
       .flatMap(({ id }) => runsAbove(plan, id)),
     ...runsOn(plan, letter).filter(run => run.omit && run.size !== USUAL_WIRE.size),
   ];
-}
+});
 
 export type WiringPlace = { circuit: Circuit } & ({ box: string } | { run: [string, string] });
 

@@ -1,11 +1,11 @@
+import { perKey, perObject } from '../memo';
 import type { Plan } from './types';
 
-/** Works something out once for each plan. A plan is never changed in place. */
-export function perPlan<T>(workOut: (plan: Plan) => T): (plan: Plan) => T {
-  const known = new WeakMap<Plan, T>();
-  return plan => {
-    const value = known.get(plan) ?? workOut(plan);
-    known.set(plan, value);
-    return value;
-  };
+/** Works something out once for each plan. Neither a plan nor a result is changed in place. */
+export const perPlan = <T>(workOut: (plan: Plan) => T) => perObject(workOut);
+
+/** The same, for each target or circuit of a plan. */
+export function perPart<T>(workOut: (plan: Plan, id: string) => T) {
+  const partsOf = perPlan(plan => perKey((id: string) => workOut(plan, id)));
+  return (plan: Plan, id: string) => partsOf(plan)(id);
 }

@@ -1,6 +1,6 @@
 import { familyOf } from '../drawing/symbols';
 import type { Family } from '../drawing/symbols';
-import { perPlan } from './memo';
+import { perPart, perPlan } from './memo';
 import type { Device, Plan, Run } from './types';
 
 /** Devices at one place are bridged there, so one run feeds them all. */
@@ -44,7 +44,7 @@ export function runsAbove(plan: Plan, id: string): Run[] {
 }
 
 /** The letter or control mark of the circuit that a device is on. */
-export const letterOf = (plan: Plan, id: string) => runsAbove(plan, id).at(-1)?.circuit;
+export const letterOf = perPart((plan, id) => runsAbove(plan, id).at(-1)?.circuit);
 
 export const runsOn = (plan: Plan, letter: string) =>
   plan.runs.filter(run => letterOf(plan, run.to) === letter);
@@ -52,8 +52,9 @@ export const runsOn = (plan: Plan, letter: string) =>
 export const devicesOn = (plan: Plan, letter: string) =>
   plan.devices.filter(device => letterOf(plan, device.id) === letter);
 
-export const branchesOf = ({ boards }: Plan) =>
-  boards.flatMap(board => board.branches.map(branch => ({ board, branch })));
+export const branchesOf = perPlan(({ boards }) =>
+  boards.flatMap(board => board.branches.map(branch => ({ board, branch }))),
+);
 
 /** A circuit and its board, by its letter or the mark of its control wiring. */
 export function branchOf(plan: Plan, letter: string) {

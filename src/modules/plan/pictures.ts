@@ -2,6 +2,7 @@ import { familyOf, suffixesOf } from '../drawing/symbols';
 import type { Kind, Outlet } from '../drawing/symbols';
 import { unique } from '../lists';
 import { CONDUIT_TYPES, WIRE_TYPES } from './materials';
+import { perPart } from './memo';
 import { isPulledTube } from './network';
 import { isLaid } from './runs';
 import { supplyAt, tripsOnLeakage } from './supply';
@@ -173,7 +174,7 @@ function isDeviceAsPictured(plan: Plan, device: Device): boolean {
 }
 
 /** The picture that agrees with a symbol and its suffixes in all but the rated current. */
-export function exactPictureOf(plan: Plan, id: string): string | undefined {
+export const exactPictureOf = perPart((plan, id): string | undefined => {
   const target = targetOf(plan, id);
   if (target.type === 'run' || target.type === 'gang') return undefined;
   const [picture] = picturesOf(plan, id);
@@ -183,7 +184,7 @@ export function exactPictureOf(plan: Plan, id: string): string | undefined {
     (target.type === 'breaker' && threeWire && !target.breaker.neutralLoss) ||
     (picture === PICTURES.meter && !threeWire);
   return differs ? undefined : picture;
-}
+});
 
 /** What could be defended as well, wherever a picture is right. */
 const AKIN: Record<string, string[]> = {

@@ -1,4 +1,5 @@
 import { first } from '../lists';
+import { perPart } from './memo';
 import { branchOf, deviceOf, isA, isControlMark, letterOf, runsAbove } from './network';
 import { targetOf } from './targets';
 import type { Board, Branch, Breaker, Device, Plan, Supply } from './types';
@@ -17,7 +18,7 @@ export const SUPPLY_SYSTEMS = {
 } as const;
 
 /** What a point is part of. `appliance` is a plug, or an air conditioner's own wiring. */
-export type Line = 'service' | 'power' | 'bell' | 'control' | 'appliance' | 'earth';
+type Line = 'service' | 'power' | 'bell' | 'control' | 'appliance' | 'earth';
 
 export interface SupplyPoint {
   line: Line;
@@ -94,7 +95,7 @@ function supplyOfDevice(plan: Plan, device: Device): SupplyPoint {
 }
 
 /** How a target is supplied. A breaker is taken at its load side. */
-export function supplyAt(plan: Plan, id: string): SupplyPoint {
+export const supplyAt = perPart((plan, id): SupplyPoint => {
   const target = targetOf(plan, id);
   if (target.type === 'device') return supplyOfDevice(plan, target.device);
   if (target.type === 'gang') return supplyOfDevice(plan, first(target.devices));
@@ -105,4 +106,4 @@ export function supplyAt(plan: Plan, id: string): SupplyPoint {
   }
   const control = target.type === 'branch' && isControlMark(target.branch.letter);
   return pointOf(control ? 'control' : 'power', target, protectedBehind(plan, target));
-}
+});

@@ -1,6 +1,6 @@
 import type { Kind } from '../drawing/symbols';
 import { unique } from '../lists';
-import { perPlan } from './memo';
+import { perPart, perPlan } from './memo';
 import { devicesAt, letterOf } from './network';
 import type { Board, Branch, Breaker, Device, Plan, Run } from './types';
 
@@ -60,11 +60,11 @@ export const targetsOf = perPlan((plan): Target[] => [
   ...plan.boards.flatMap(board => boardTargets(plan, board)),
 ]);
 
-export function targetOf(plan: Plan, id: string): Target {
+export const targetOf = perPart((plan, id): Target => {
   const target = targetsOf(plan).find(one => one.id === id);
   if (!target) throw new Error(`Plan ${plan.id} has nothing called ${id}`);
   return target;
-}
+});
 
 /** The callout that the sheet prints under this number. */
 export const calloutOf = (plan: Plan, number: number | undefined) =>

@@ -1,3 +1,4 @@
+import { perKey } from '../../memo';
 import { groundShadow, MATERIALS } from '../picture';
 import { circle, group, join, path, place, rect } from '../svg';
 import type { Svg } from '../svg';
@@ -50,7 +51,7 @@ const front = (width: number, centres: number[], [dark, middle, light]: Tones) =
 ];
 
 /** A push-in connector round its centre, ports to the front: 74 high, 40 + 30 a port wide. */
-export function pushInConnector(ports: number): Svg {
+export const pushInConnector = perKey((ports: number): Svg => {
   const tint = TINTS[ports] ?? OTHER_TINT;
   const width = ports * PITCH + 10;
   const centres = Array.from({ length: ports }, (_, at) => 5 + (at + 0.5) * PITCH);
@@ -61,4 +62,4 @@ export function pushInConnector(ports: number): Svg {
       [side(width, tint), top(width, centres, tint), front(width, centres, tint)],
     ),
   );
-}
+});

@@ -1,5 +1,5 @@
 import type { Region } from '../../bank';
-import { perPlan } from '../../plan';
+import { perPart, perPlan } from '../../plan';
 import type { Plan } from '../../plan';
 import { lineArt } from '../svg';
 import type { Svg } from '../svg';
@@ -31,10 +31,10 @@ export const marksOf = perPlan((plan): readonly Mark[] => {
   return [...marks, ...callouts];
 });
 
-export function sceneOf(plan: Plan, target: string) {
+export const sceneOf = perPart((plan, target) => {
   const marks = marksOf(plan);
   return { sheet: sheetOf(plan), marks, own: marksOfTarget(plan, marks, target) };
-}
+});
 
 export function drawPlan(plan: Plan): Svg {
   const layered = [...marksOf(plan)].sort((a, b) => LAYERS[a.role] - LAYERS[b.role]);

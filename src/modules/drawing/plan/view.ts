@@ -1,5 +1,6 @@
 import type { PlanView, Region } from '../../bank';
-import { calloutOf, devicesOn, partId, runsOn, supplyAt } from '../../plan';
+import { perKey } from '../../memo';
+import { calloutOf, devicesOn, partId, perPart, runsOn, supplyAt } from '../../plan';
 import type { Blank, Callout, Plan } from '../../plan';
 import { group, INK, svgDocument } from '../svg';
 import { aimCallout } from './aim';
@@ -14,7 +15,7 @@ const WIDEST_READABLE = 440;
 const TALLEST = 1.15;
 const MARGIN = 12;
 
-export interface ViewRequest {
+interface ViewRequest {
   /** The target of the printed callout, unless given. */
   target?: string;
   callout?: number;
@@ -61,6 +62,13 @@ function printedCallout(plan: Plan, { callout, target, blank }: ViewRequest): Ca
   return printed;
 }
 
+/** The search for free space is the costly part of a view, and is the same for every number. */
+const placingsAt = perPart((plan, target) =>
+  perKey((blank: Blank | '') =>
+    aimCallout(sceneOf(plan, target), { target, blank: blank || undefined }),
+  ),
+);
+
 function viewAndClarity(plan: Plan, request: ViewRequest): { view: PlanView; clear: boolean } {
   const { scope, blank, callout: number = 1 } = request;
   const printed = printedCallout(plan, request);
@@ -73,7 +81,7 @@ function viewAndClarity(plan: Plan, request: ViewRequest): { view: PlanView; cle
   const scene = sceneOf(plan, target);
   const { clear, ...placed } = printed
     ? { ...printed, clear: true }
-    : aimCallout(scene, { target, blank });
+    : placingsAt(plan, target)(blank ?? '');
   const marks = calloutMarks({ number, target, blank, ...placed }, scene.own);
   const essentials = [...marks.map(mark => mark.box), ...intakeBoxes(plan, target)];
   const cropWith = (boxes: Region[]) => cropRound(plan, [...essentials, ...boxes]);

@@ -1,7 +1,8 @@
 import * as v from 'valibot';
 import { isReadable, planView } from '../../../drawing/plan';
 import { unique } from '../../../lists';
-import { calloutOf, targetOf, targetsOf } from '../../../plan';
+import { perObject } from '../../../memo';
+import { calloutOf, perPlan, targetOf, targetsOf } from '../../../plan';
 import type { Blank, Plan, Target } from '../../../plan';
 import { createRandom } from '../../../random';
 import type { Random } from '../../../random';
@@ -53,20 +54,25 @@ function hiddenLabelNote(stem: string, { type }: Target) {
 export function planTemplate(skill: string, form: string, ...readers: Reader[]) {
   const id = `${skill}-${form}`;
   const askingsAt = (spot: Spot) => readers.flatMap(read => read(spot));
-  return defineTemplate({
-    id,
-    skill,
-    givens: givensShape,
-    roll(random, { plan, callout, item }) {
-      if (!plan) return undefined;
-      const offers = targetsOf(plan).flatMap(target =>
+  const offersWith = perObject((item: Spot['item']) =>
+    perPlan(plan =>
+      targetsOf(plan).flatMap(target =>
         askingsAt({ plan, target, item }).map(({ asks, about, blank }) => ({
           target: target.id,
           asks,
           blank,
           sort: [asks, about].join(),
         })),
-      );
+      ),
+    ),
+  );
+  return defineTemplate({
+    id,
+    skill,
+    givens: givensShape,
+    roll(random, { plan, callout, item }) {
+      if (!plan) return undefined;
+      const offers = offersWith(item)(plan);
       const offer = random
         .shuffle(unique(offers.map(({ sort }) => sort)))
         .flatMap(sort => random.shuffle(offers.filter(one => one.sort === sort)))

@@ -1,6 +1,7 @@
 import * as v from 'valibot';
 import { lineArt } from '../../../drawing';
 import { keysOf, unique } from '../../../lists';
+import { perKey } from '../../../memo';
 import { rowOf } from '../shared/givens';
 import { NO_SETUP, oddOneOut } from '../shared/judged';
 import { loadOf, pipesOf, pipingParts } from './magneticBalanceFigure';
@@ -60,6 +61,11 @@ const parted = (shares: number[]) =>
     ? `${shares.length}本の電線が1本ずつ`
     : `電線が${shares.join('本と')}本に分かれて`;
 
+/** Every way is judged for every question, so each is drawn only once. */
+const pipingsOf = perKey((supply: keyof typeof SUPPLIES) =>
+  perKey((way: string) => lineArt(170, 160, pipingParts({ supply, way }))),
+);
+
 export const magneticBalanceTemplate = oddOneOut({
   id: 'magnetic-balance-piping',
   skill: 'magnetic-balance',
@@ -79,7 +85,7 @@ export const magneticBalanceTemplate = oddOneOut({
     return {
       holds: !split,
       figure: {
-        image: lineArt(170, 160, pipingParts({ supply, way })),
+        image: pipingsOf(supply)(way),
         alt: `${name}。${contents.map((held, at) => `${at + 1}本目の管に${held}`).join('，')}`,
       },
       name: `${name}，${split ? '平衡しない配管' : '平衡する配管'}`,

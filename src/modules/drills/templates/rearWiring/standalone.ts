@@ -10,6 +10,7 @@ const SET_IDS = keysOf(SETS);
 export const fromSymbols = defineTemplate({
   id: 'rear-wiring-from-symbols',
   skill: SKILL,
+  offPlan: true,
   givens: v.object({ set: v.picklist(SET_IDS), variant: variantGiven }),
   roll: random => ({ set: random.pick(SET_IDS), variant: random.int(1, VARIANTS) }),
   ask: ({ set, variant }) => ({

@@ -1,7 +1,7 @@
 import type { Figure, Option } from '../../../course';
 import { connectorSet, markedSleeves, sleeveSet } from '../../../drawing/objects';
 import { sizeNumber } from '../../../electrical';
-import { unique } from '../../../lists';
+import { copies, unique } from '../../../lists';
 import type { Random } from '../../../random';
 import { CRIMP_MARKS, jointsIn, partsName, SLEEVE_SIZES } from '../../../wiring';
 import type { BoxAsk, BoxProblem, Joint, Wiring } from '../../../wiring';
@@ -32,10 +32,7 @@ const WORDINGS: Record<BoxAsk, Wording> = {
     point: '刻印は，接続点ごとに，集まる電線の太さと本数で決まる。',
     remember: '○は 1.6 mm 2 本のときだけ。そのほかは，スリーブの大きさと同じ刻印になる。',
     source: 'JIS C 2806',
-    picture: counts =>
-      markedSleeves(
-        CRIMP_MARKS.flatMap(mark => Array.from({ length: counts[mark] ?? 0 }, () => mark)),
-      ),
+    picture: counts => markedSleeves(CRIMP_MARKS.flatMap(mark => copies(counts[mark] ?? 0, mark))),
   },
   connectors: {
     asking:

@@ -1,17 +1,16 @@
 import * as v from 'valibot';
+import type { WiringPlace } from '../../../plan';
 import type { Random } from '../../../random';
 import { circuitSchema, generateCircuit, RUN_ASKS } from '../../../wiring';
-import type { Ask, Circuit, Problem, Recipe, RunAsk } from '../../../wiring';
+import type { Ask, Problem, Recipe, RunAsk } from '../../../wiring';
 import { defineTemplate } from '../../template';
 import { drawnDraft } from './draft';
 import { interestOf } from './fairness';
 
-type Spot = { circuit: Circuit } & ({ box: string } | { run: [string, string] });
-
 export const isRunAsk = (ask: Ask): ask is RunAsk => RUN_ASKS.some(one => one === ask);
 
 /** Undefined when the spot is a run and the question is about a box, or the reverse. */
-export function problemAt(ask: Ask, spot: Spot): Problem | undefined {
+export function problemAt(ask: Ask, spot: WiringPlace): Problem | undefined {
   if (isRunAsk(ask)) return 'run' in spot ? { ask, ...spot } : undefined;
   return 'box' in spot ? { ask, ...spot } : undefined;
 }
@@ -19,9 +18,9 @@ export function problemAt(ask: Ask, spot: Spot): Problem | undefined {
 /** A fair problem on a fresh circuit. A dull circuit often gives none. */
 export function rollProblem(ask: Ask, recipe: Recipe, random: Random): Problem | undefined {
   const circuit = generateCircuit(recipe, random);
-  const spots: Spot[] = [
+  const spots: WiringPlace[] = [
     ...circuit.boxes.map(box => ({ circuit, box })),
-    ...circuit.runs.map(({ from, to }): Spot => ({ circuit, run: [from, to] })),
+    ...circuit.runs.map(({ from, to }): WiringPlace => ({ circuit, run: [from, to] })),
   ];
   const problems = spots.flatMap(spot => problemAt(ask, spot) ?? []);
   return random.shuffle(problems).find(problem => random.chance(interestOf(problem)));
@@ -48,9 +47,10 @@ const spotSchema = v.union([
 
 /** Asks on a circuit of its own, which needs no plan. */
 export const drawnTemplate = (ask: Ask, skill: string) =>
-  defineTemplate<Spot>({
+  defineTemplate<WiringPlace>({
     id: `${skill}-drawn`,
     skill,
+    offPlan: true,
     givens: spotSchema,
     roll: random => rollProblem(ask, AS_IN_THE_EXAM, random),
     ask(givens) {

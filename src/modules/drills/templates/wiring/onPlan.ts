@@ -1,6 +1,7 @@
 import * as v from 'valibot';
 import { isReadable, planView } from '../../../drawing/plan';
-import { calloutOf, targetsOf, wiringAt } from '../../../plan';
+import { perKey } from '../../../memo';
+import { calloutOf, perPart, targetsOf, wiringAt } from '../../../plan';
 import type { Plan } from '../../../plan';
 import { excerptOf } from '../../../wiring';
 import type { Ask } from '../../../wiring';
@@ -14,6 +15,14 @@ function problemOn(plan: Plan, target: string, ask: Ask) {
   return spot && problemAt(ask, spot);
 }
 
+/** Undefined where there is no such problem. */
+const interestsAt = perPart((plan, target) =>
+  perKey((ask: Ask) => {
+    const problem = problemOn(plan, target, ask);
+    return problem && interestOf(problem);
+  }),
+);
+
 /** Asks about a run or box of the plan: `target`, or else whatever the printed callout marks. */
 export const planTemplate = (ask: Ask, skill: string) =>
   defineTemplate({
@@ -23,8 +32,8 @@ export const planTemplate = (ask: Ask, skill: string) =>
     roll(random, { plan, callout }) {
       if (!plan) return undefined;
       const suits = (target: string) => {
-        const problem = problemOn(plan, target, ask);
-        const isWanted = problem && random.chance(interestOf(problem));
+        const interest = interestsAt(plan, target)(ask);
+        const isWanted = interest !== undefined && random.chance(interest);
         return isWanted && isReadable(plan, { target, callout, scope: 'circuit' });
       };
       // A run whose label states its cores would give the answer away.
