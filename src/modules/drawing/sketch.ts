@@ -1,8 +1,8 @@
 import type { Figure } from '../course';
-import { join, line, lineArt, path, place, rect, STRESS } from '.';
-import type { Children, Point } from '.';
 import { caption, voltageArrow } from './circuit';
 import type { Side } from './circuit';
+import { INK, join, line, lineArt, path, place, rect, STRESS } from './svg';
+import type { Children, Point } from './svg';
 
 export const TINTS = {
   steel: '#C9D1D8',
@@ -17,17 +17,17 @@ export const TINTS = {
 
 const SIZE = 13;
 
+/** A figure for a stem, an explanation or a note. */
 export const sketch = (alt: string, height: number, ...parts: Children[]): Figure => ({
   image: lineArt(340, height, parts),
   alt,
 });
 
-export const words = (at: Point, label: string, side?: Side) =>
-  caption(at, { label, side, size: SIZE }, 3);
+export const words = (at: Point, label: string, side?: Side, colour = INK) =>
+  caption(at, { label, side, size: SIZE, colour }, 3);
 
 /** A limit to be remembered. */
-export const rule = (at: Point, label: string, side?: Side) =>
-  caption(at, { label, side, size: SIZE, colour: STRESS }, 3);
+export const rule = (at: Point, label: string, side?: Side) => words(at, label, side, STRESS);
 
 export const dimension = (from: Point, to: Point, label?: string, side?: Side) =>
   voltageArrow(from, to, { label, side, size: SIZE, colour: STRESS, ticks: true });

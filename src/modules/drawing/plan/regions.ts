@@ -54,10 +54,9 @@ export const closed = (outline: readonly Point[]) => [...outline, ...outline.sli
 const sideOf = ([[ax, ay], [bx, by]]: Segment, [x, y]: Point) =>
   (bx - ax) * (y - ay) - (by - ay) * (x - ax);
 
-function divides(segment: Segment, points: readonly Point[]): boolean {
-  const sides = points.map(point => sideOf(segment, point));
-  return Math.min(...sides) < 0 && Math.max(...sides) > 0;
-}
+const divides = (segment: Segment, points: readonly Point[]) =>
+  points.some(point => sideOf(segment, point) < 0) &&
+  points.some(point => sideOf(segment, point) > 0);
 
 export const cuts = (segment: Segment, box: Region) =>
   overlaps(boxOf(segment), box) && divides(segment, cornersOf(box));

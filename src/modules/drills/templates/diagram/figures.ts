@@ -1,8 +1,7 @@
-import type { Figure } from '../../../course';
-import { INK, lineArt, path, place, rect, STRESS } from '../../../drawing';
-import type { Children, Point } from '../../../drawing';
-import { caption, voltageArrow } from '../../../drawing/circuit';
-import type { Side } from '../../../drawing/circuit';
+import { INK, path, place, rect, STRESS } from '../../../drawing';
+import type { Point } from '../../../drawing';
+import { voltageArrow } from '../../../drawing/circuit';
+import { sketch, TINTS, words } from '../../../drawing/sketch';
 import { drawSymbol, wireLine } from '../../../drawing/symbols';
 import type { Kind, LineStyle, Outlet } from '../../../drawing/symbols';
 import { bladeFace } from '../../../drawing/symbols/blades';
@@ -14,23 +13,17 @@ import {
   SERVICE_DROP_HEIGHTS,
 } from '../../../electrical';
 
-const BUILDING = { fill: '#F5EFE6', strokeWidth: 1.2 };
+const BUILDING = { fill: TINTS.soil, strokeWidth: 1.2 };
 const ASKED = { stroke: STRESS, strokeWidth: 2.6 };
 
-const drawn = (height: number, alt: string, parts: Children): Figure => ({
-  alt,
-  image: lineArt(340, height, parts),
-});
-const say = (at: Point, label: string, side?: Side, colour = INK) =>
-  caption(at, { label, side, colour, size: 13 }, 3);
 const symbol = (kind: Kind, at: Point, scale = 1.3) => place(at, drawSymbol({ kind }), { scale });
 
 export const mountingsFigure = () =>
-  drawn(96, '天井付は塗りがなく，壁付は壁側が黒く，床付は下に黒い三角が付く', [
+  sketch('天井付は塗りがなく，壁付は壁側が黒く，床付は下に黒い三角が付く', 96, [
     symbol('receptacle_ceiling', [60, 32], 2),
     place([170, 32], drawSymbol({ kind: 'receptacle', wall: 'w' }), { scale: 2 }),
     symbol('receptacle_floor', [280, 32], 2),
-    ['天井面', '壁面', '床面'].map((name, at) => say([60 + at * 110, 82], name)),
+    ['天井面', '壁面', '床面'].map((name, at) => words([60 + at * 110, 82], name)),
   ]);
 
 const SINGLE_PHASE_FACES: (Outlet & { rated: string })[] = [
@@ -41,14 +34,14 @@ const SINGLE_PHASE_FACES: (Outlet & { rated: string })[] = [
 ];
 
 export const singlePhaseFacesFigure = ({ amps, volts, earthing }: Outlet) =>
-  drawn(
-    118,
+  sketch(
     '単相の四つの極配置。125 V は縦の穴，250 V は横の穴で，20 A は片方の穴に枝や曲がりがある',
+    118,
     SINGLE_PHASE_FACES.map((face, at) => {
       const x = 44 + at * 84;
       return [
         place([x, 40], bladeFace({ ...face, earthing }), { scale: 0.76 }),
-        say(
+        words(
           [x, 96],
           face.rated,
           'centre',
@@ -62,9 +55,9 @@ export const singlePhaseFacesFigure = ({ amps, volts, earthing }: Outlet) =>
 export const COMPARED_LINES: LineStyle[] = ['ceiling', 'floor', 'exposed', 'buried'];
 
 export const lineStylesFigure = (stressed: LineStyle, nameOf: (style: LineStyle) => string) =>
-  drawn(
-    104,
+  sketch(
     `${COMPARED_LINES.map(nameOf).join('，')}の線を並べて比べる`,
+    104,
     COMPARED_LINES.map((style, at) => {
       const [x, y] = [at % 2 ? 186 : 15, at < 2 ? 16 : 68];
       return [
@@ -75,7 +68,7 @@ export const lineStylesFigure = (stressed: LineStyle, nameOf: (style: LineStyle)
           ],
           style,
         ),
-        say([x + 70, y + 20], nameOf(style), 'centre', style === stressed ? STRESS : INK),
+        words([x + 70, y + 20], nameOf(style), 'centre', style === stressed ? STRESS : INK),
       ];
     }),
   );
@@ -86,20 +79,20 @@ const EARTH_LIMITS = [
 ] as const;
 
 export const earthLimitsFigure = (stressedOhms?: number) =>
-  drawn(
-    140,
+  sketch(
     EARTH_LIMITS.map(({ when, ohms }) => `${when}ときは ${ohms} Ω 以下`).join('。'),
+    140,
     EARTH_LIMITS.map(({ breaker, when, ohms }, row) =>
       place(
         [0, 24 + row * 68],
         [
-          say([4, 0], '電源', 'right'),
+          words([4, 0], '電源', 'right'),
           path('M38 0H112'),
           symbol(breaker, [72, 0]),
           rect(112, -14, 78, 28, BUILDING),
-          say([151, 0], '金属の外箱'),
+          words([151, 0], '金属の外箱'),
           symbol('earth', [151, 14]),
-          say([200, 9], `${when}\n${ohms} Ω 以下`, 'right', ohms === stressedOhms ? STRESS : INK),
+          words([200, 9], `${when}\n${ohms} Ω 以下`, 'right', ohms === stressedOhms ? STRESS : INK),
         ],
       ),
     ),
@@ -107,31 +100,35 @@ export const earthLimitsFigure = (stressedOhms?: number) =>
 
 export function bellCircuitFigure() {
   const limits = `${BELL_CIRCUIT.mostV} V 以下，直径 ${BELL_CIRCUIT.leastWireMm} mm 以上`;
-  return drawn(112, `変圧器から先のチャイムと押しボタンの配線が小勢力回路で，${limits}`, [
+  return sketch(`変圧器から先のチャイムと押しボタンの配線が小勢力回路で，${limits}`, 112, [
     path('M10 44H90'),
     path('M90 44H300', ASKED),
     symbol('transformer', [90, 44]),
     symbol('chime', [195, 44]),
     symbol('push_button', [300, 44]),
-    ['変圧器', 'チャイム', '押しボタン'].map((name, at) => say([90 + at * 105, 16], name)),
-    say([40, 84], '屋内配線\n100 V'),
-    say([205, 84], `小勢力回路\n${limits}`, 'centre', STRESS),
+    ['変圧器', 'チャイム', '押しボタン'].map((name, at) => words([90 + at * 105, 16], name)),
+    words([40, 84], '屋内配線\n100 V'),
+    words([205, 84], `小勢力回路\n${limits}`, 'centre', STRESS),
   ]);
 }
 
 export function outbuildingFigure() {
   const limit = `${ENTRANCE_SWITCH_FREE_M} m 以下`;
-  return drawn(122, `母屋の 20 A の配線用遮断器から別棟へ至る電路が ${limit}なら，開閉器を省ける`, [
-    path('M8 114V36L64 8l56 28v78zM220 114V36l56-28 56 28v78z', BUILDING),
-    path('M64 58H320'),
-    path('M120 58H220', ASKED),
-    [64, 246].map(x => symbol('breaker', [x, 58])),
-    say([64, 30], '母屋'),
-    say([276, 30], '別棟'),
-    say([64, 93], '配線用遮断器\n20 A 以下'),
-    say([276, 93], '引込口開閉器を\n省略できる', 'centre', STRESS),
-    say([170, 36], `電路の長さ\n${limit}`, 'centre', STRESS),
-  ]);
+  return sketch(
+    `母屋の 20 A の配線用遮断器から別棟へ至る電路が ${limit}なら，開閉器を省ける`,
+    122,
+    [
+      path('M8 114V36L64 8l56 28v78zM220 114V36l56-28 56 28v78z', BUILDING),
+      path('M64 58H320'),
+      path('M120 58H220', ASKED),
+      [64, 246].map(x => symbol('breaker', [x, 58])),
+      words([64, 30], '母屋'),
+      words([276, 30], '別棟'),
+      words([64, 93], '配線用遮断器\n20 A 以下'),
+      words([276, 93], '引込口開閉器を\n省略できる', 'centre', STRESS),
+      words([170, 36], `電路の長さ\n${limit}`, 'centre', STRESS),
+    ],
+  );
 }
 
 export function serviceHeightsFigure() {
@@ -139,27 +136,27 @@ export function serviceHeightsFigure() {
     `${leastM} m 以上\n(${easedM} m 以上)`;
   const { road, elsewhere } = SERVICE_DROP_HEIGHTS;
   const alt = `引込線の高さは，道路の上で ${limits(road)}，その他で ${limits(elsewhere)}`;
-  return drawn(186, alt.replaceAll('\n', ''), [
+  return sketch(alt.replaceAll('\n', ''), 186, [
     path('M280 136V40l26-20 26 20v96z', BUILDING),
     rect(10, 8, 7, 128, BUILDING),
     rect(26, 136, 118, 20, { fill: '#E9EBED', stroke: 'none' }),
     path('M4 136H336M17 16Q130 52 280 56'),
     voltageArrow([40, 136], [40, 24], { colour: STRESS }),
     voltageArrow([270, 136], [270, 57], { colour: STRESS }),
-    say([44, 92], limits(road), 'right', STRESS),
-    say([266, 98], limits(elsewhere), 'left', STRESS),
-    say([140, 28], '引込線'),
-    say([278, 42], '取付点', 'left'),
-    say([85, 147], '道路'),
-    say([212, 147], '敷地'),
-    say([170, 173], '( ) は，技術上やむを得ず，交通に支障がないとき'),
+    words([44, 92], limits(road), 'right', STRESS),
+    words([266, 98], limits(elsewhere), 'left', STRESS),
+    words([140, 28], '引込線'),
+    words([278, 42], '取付点', 'left'),
+    words([85, 147], '道路'),
+    words([212, 147], '敷地'),
+    words([170, 173], '( ) は，技術上やむを得ず，交通に支障がないとき'),
   ]);
 }
 
 export const serviceRunFigure = () =>
-  drawn(
-    140,
+  sketch(
     '引込線の取付点から外壁に沿って電力量計を通り，引込口に至る部分。分電盤より電源側にある',
+    140,
     [
       path('M160 132V28l86-22 86 22v104z', BUILDING),
       path('M8 14Q70 36 144 36M160 114H262'),
@@ -167,10 +164,10 @@ export const serviceRunFigure = () =>
       symbol('junction', [144, 36], 1.6),
       symbol('meter', [144, 82]),
       symbol('leakage_breaker', [262, 114]),
-      say([36, 40], '引込線'),
-      say([128, 20], '取付点'),
-      say([162, 102], '引込口', 'right'),
-      say([272, 78], '漏電遮断器が\n守るのはこの先'),
-      say([126, 88], '木造では\n金属の管を使えない', 'left', STRESS),
+      words([36, 40], '引込線'),
+      words([128, 20], '取付点'),
+      words([162, 102], '引込口', 'right'),
+      words([272, 78], '漏電遮断器が\n守るのはこの先'),
+      words([126, 88], '木造では\n金属の管を使えない', 'left', STRESS),
     ],
   );

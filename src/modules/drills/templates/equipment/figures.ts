@@ -2,10 +2,15 @@ import type { Figure } from '../../../course';
 import { circle, HINT, line, PAPER, path, rect, STRESS } from '../../../drawing';
 import type { Point } from '../../../drawing';
 import { caption, currentArrow, junction } from '../../../drawing/circuit';
-import { sketch } from '../../../drawing/sketch';
+import { sketch, TINTS } from '../../../drawing/sketch';
 
 const SIZE = 13;
-const FILLS = { plain: '#E9EBED', stressed: '#FBE1DE', copper: '#E3A176', sheath: '#B4BDC4' };
+const FILLS = {
+  plain: TINTS.resin,
+  stressed: TINTS.barred,
+  copper: TINTS.copper,
+  sheath: '#B4BDC4',
+};
 
 const words = (at: Point, label: string, colour?: string) =>
   caption(at, { label, size: SIZE, colour });
