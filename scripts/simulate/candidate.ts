@@ -1,6 +1,6 @@
 import { PAPER_LENGTH, TOPICS } from '../../src/modules/bank';
 import type { Question } from '../../src/modules/bank';
-import { sumOf } from '../../src/modules/coach';
+import { sumOf } from '../../src/modules/lists';
 import type { Skill } from '../../src/modules/course';
 import type { Random } from '../../src/modules/random';
 import { memberAsked } from './standIns';

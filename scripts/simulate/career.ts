@@ -1,6 +1,7 @@
 import { isBankQuestion } from '../../src/modules/bank';
 import type { BankQuestion, Question } from '../../src/modules/bank';
-import { doubt, observe, rankedBy } from '../../src/modules/coach';
+import { doubt, observe } from '../../src/modules/coach';
+import { rankedBy } from '../../src/modules/lists';
 import type { Learner } from '../../src/modules/coach';
 import type { Skill } from '../../src/modules/course';
 import { createRandom } from '../../src/modules/random';

@@ -1,4 +1,5 @@
-import { forecast, sumOf } from '../../src/modules/coach';
+import { forecast } from '../../src/modules/coach';
+import { sumOf } from '../../src/modules/lists';
 import type { Skill } from '../../src/modules/course';
 import { isPass } from '../../src/modules/exam';
 import { createRandom } from '../../src/modules/random';

@@ -47,7 +47,7 @@ quizzes:
     remember: *tips
     source: *papers
   - id: punch-material
-    stem: 図の工具で穴をあける相手として，最も適切なものは。
+    stem: 図の工具で穴をあける対象として，最も適切なものは。
     image: pic_knockout_punch
     choices:
       - { text: 分電盤の鋼板の箱, correct: true, reason: 薄い鋼板を刃型で挟み，油圧で打ち抜く。 }

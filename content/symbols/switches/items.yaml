@@ -99,7 +99,7 @@ items:
   - id: sym_switch_motion
     name: 熱線式自動スイッチ
     aliases: [ねっせんしきじどうすいっち, 人感センサ]
-    use: 人の体が出す赤外線を捉えて，自動的に点灯する。
+    use: 人の体が出す赤外線を捉えて，照明を自動的に点灯する。
     look: 黒丸の横に RAS の文字
     clue: RAS は人に反応する。明るさに反応するのは A である。
     lookAlikes: [sym_photo_switch, sym_remote_switch, sym_switch_delay, sym_switch_timer]

@@ -29,8 +29,8 @@ const text = (file: string, body: string): Output => ({
 });
 
 function imageIndex(prints: Map<string, Print>): string {
-  const entries = [...prints].sort().map(([key, { svg }]) => {
-    const { width, height } = viewOf(svg);
+  const entries = [...prints].sort().map(([key, { svg, view }]) => {
+    const { width, height } = view ?? viewOf(svg);
     return `  ${key}: { width: ${width}, height: ${height}, asset: () => require('./${key}.png') },`;
   });
   return [`// ${NOTICE}`, 'export const images = {', ...entries, '};'].join('\n');

@@ -1,6 +1,6 @@
 import { FIRST_PLAN_QUESTION, PAPER_LENGTH } from '../bank';
 import type { Question } from '../bank';
-import { rankedBy, sumOf } from '../coach';
+import { rankedBy, sumOf } from '../lists';
 import { topicOfSlot } from '../course';
 import type { Skill } from '../course';
 import type { Generator, Wishes } from '../drills';

@@ -1,7 +1,6 @@
 export * from './answer';
 export { isPilot, isSwitch, membersOf } from './chains';
 export type { Member } from './chains';
-export { unique } from '../lists';
 export { devicesOn, isSwitched, terminalId } from './nets';
 export * from './schema';
 export * from './sleeves';

@@ -1,6 +1,6 @@
 import { drawPlan } from '../../../../src/modules/drawing/plan';
 import type { Plan } from '../../../../src/modules/plan';
-import { unique } from '../../../../src/modules/wiring';
+import { unique } from '../../../../src/modules/lists';
 import { letteringOf } from '../../words';
 import { glyphFaults, proseFaults } from '../rules';
 import { layoutFaults } from './layout';

@@ -1,6 +1,6 @@
 import { devicesAt, isA, letterOf, placeOf, supplyAt } from '../../../../src/modules/plan';
 import type { Device, Plan } from '../../../../src/modules/plan';
-import { unique } from '../../../../src/modules/wiring';
+import { unique } from '../../../../src/modules/lists';
 import { broken } from '../rules';
 
 function groupFaults(plan: Plan, group: string): string[] {

@@ -66,7 +66,7 @@ export const buriedWire = ofBuriedRuns((plan, run) =>
     asks,
     blank: labelOf(plan, run).wire ? 'label' : undefined,
     pose: mix => ({
-      stem: `部分の配線に，${wanted}は。`,
+      stem: `部分の配線に${wanted}は。`,
       ...oddOneAmong(
         mix(OFFERED).map(code => wireOption(code, byName)),
         ({ code }) => isCable(code) === cable,

@@ -143,7 +143,7 @@ export const conduitKind = ofRuns((spot, run) => {
       asks: 'name',
       about: entry.id,
       pose: mix => ({
-        stem: '部分の配線を収める管などの種類は。',
+        stem: '部分の配線を収める管の種類は。',
         ...nameChoices(spot, entry, mix),
         ...teaching(entry.clue),
         remember:
