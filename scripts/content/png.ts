@@ -26,8 +26,8 @@ export const LONGEST_SIDE = 2048;
 
 /** Pixels to a unit, and the palette. Together they keep a phone's bundle within 15 MB. */
 const BLACK_INK = { scale: 3, colours: 4 };
-const COLOURED_INK = { scale: 2.5, colours: 16 };
-const ILLUSTRATION = { scale: 2, quality: 80 };
+const COLOURED_INK = { scale: 2.25, colours: 16, quality: 60 };
+const ILLUSTRATION = { scale: 2, quality: 75 };
 
 const A_COLOUR = new RegExp(`"(?!${INK}|${PAPER})#`);
 

@@ -1,4 +1,4 @@
-needs: [symbol-switch]
+needs: [symbol-switch, symbol-luminaire, symbol-receptacle, symbol-box]
 keywords:
   [ふくせんず, 複線図, たんせんず, さいしょうでんせんほんすう, しんせんすう, せっちがわ, ひせっちがわ, かえりせん, わたりせん, れんらくせん, さんろ, よんろ, たちあがり, ひきさげ, 三路, 四路]
 note:

@@ -1,3 +1,4 @@
+needs: [ohm-power-formulas]
 keywords: [きょようでんりゅう, でんりゅうげんしょうけいすう, たんせん, よりせん, ななしゃはちにゅう, 7捨8入, ぜつえんでんせん, IV, VVF, VVR, スケア, sq]
 note:
   rule: |
