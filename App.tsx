@@ -1,6 +1,5 @@
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
-import { BundledImages } from './src/components/atoms';
 import { AppearanceProvider, NoticeProvider } from './src/context';
 import { RootStack } from './src/navigation/RootStack';
 import { Launch } from './src/screens/Launch';
@@ -11,13 +10,11 @@ export function App(parts: Parts) {
     <GestureHandlerRootView>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <AppearanceProvider records={parts.records}>
-          <BundledImages value={parts.bank.images}>
-            <Launch {...parts}>
-              <NoticeProvider>
-                <RootStack />
-              </NoticeProvider>
-            </Launch>
-          </BundledImages>
+          <Launch {...parts}>
+            <NoticeProvider>
+              <RootStack />
+            </NoticeProvider>
+          </Launch>
         </AppearanceProvider>
       </SafeAreaProvider>
     </GestureHandlerRootView>

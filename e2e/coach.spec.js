@@ -89,7 +89,7 @@ test('a fresh paper has 50 questions with a plan, and its score stands apart', a
   );
   await app.tap('tab-stats');
   await expect(app.find('score-graph')).toHaveAccessibleName(/Fresh paper/);
-  await expect(page.getByText('Finish a mock exam')).toBeVisible();
+  await expect(page.getByText('Mock exam scores')).toHaveCount(0);
 });
 
 test('the exam date counts down over midnight, and asks for a new one once it has passed', async ({

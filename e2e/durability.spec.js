@@ -100,7 +100,7 @@ test('a slow write holds up no verdict, shows the toast, and counts once', async
 
   await page.reload();
   await app.tap('tab-stats');
-  await expect(page.getByText('1 correct of 2 answers')).toBeVisible();
+  await expect(page.getByText('1 of 2 correct')).toBeVisible();
 });
 
 async function answerOne(app) {

@@ -35,8 +35,8 @@ test('a drill resumes as it was shown, ends on its mistakes, and leaves the exam
   await app.tap('tab-bookmarks');
   await expect(app.find(/^question-row-g/)).toHaveCount(1);
   await app.tap('tab-stats');
-  await expect(app.find('questions-met')).toContainText('0 / 150');
   await expect(app.find('drill-stats')).toContainText(`${10 - mistakes} of 10`);
+  await expect(app.find('overall-accuracy')).toHaveCount(0);
   await app.tap('tab-review', 'start-review');
   await expect(app.find('progress')).toHaveText(`1 / ${mistakes}`);
 });

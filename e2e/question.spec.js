@@ -53,6 +53,7 @@ test.describe('in an exam', () => {
     app,
   }) => {
     await app.tap(choiceOf(questions[0], false));
+    await expect(app.find('sheet-handle')).toBeEnabled();
     const from = await app.centreOf('sheet-handle');
     await expect
       .poll(async () => (await app.find('choice-3').boundingBox()).y)

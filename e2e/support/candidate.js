@@ -71,14 +71,21 @@ export function candidateOn(page) {
       await session.detach();
     },
 
-    /** Every picture within has really been fetched and decoded. */
+    /** Every picture within has really been decoded, and stands at its own proportions. */
     expectDrawn: id =>
       expect
         .poll(() =>
           find(id)
             .locator('img')
             .evaluateAll(
-              images => images.length > 0 && images.every(image => image.naturalWidth > 0),
+              images =>
+                images.length > 0 &&
+                images.every(
+                  image =>
+                    Math.abs(
+                      (image.naturalWidth * image.height) / (image.naturalHeight * image.width) - 1,
+                    ) < 0.03,
+                ),
             ),
         )
         .toBe(true),

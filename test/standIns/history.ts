@@ -53,16 +53,21 @@ export async function writeHistory(
     }
   }
 
+  /** Each skill's drill is made once, and its questions are then stored again under new ids. */
+  const drills = new Map<string, Question[]>();
+  function drillOn(subject: string) {
+    const occasion = { progress, bank: bank.questions, now: now(), random };
+    const made = drills.get(subject) ?? teaching.questionsFor({ mode: 'drill', subject }, occasion);
+    drills.set(subject, made);
+    return made.map(question => ({ ...question, id: `${question.id}-${left}` }));
+  }
+
   while (left > 0) {
     const examNo = random.pick(EXAM_NUMBERS);
-    const drill = { mode: 'drill', subject: random.pick(course.skills).id } as const;
+    const subject = random.pick(course.skills).id;
     if (left >= PAPER_LENGTH && random.chance(1 / 6))
       sit({ mode: 'exam', examNo }, bank.paper(examNo));
-    else
-      sit(
-        drill,
-        teaching.questionsFor(drill, { progress, bank: bank.questions, now: now(), random }),
-      );
+    else sit({ mode: 'drill', subject }, drillOn(subject));
     progress = { ...progress, runs: {}, drillAnswers: {} };
 
     if (!left || changes.length >= CHANGES_A_TRANSACTION) {

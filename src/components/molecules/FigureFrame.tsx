@@ -1,6 +1,6 @@
 import { memo } from 'react';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { useWording } from '../../config';
 import type { Figure } from '../../modules/course';
 import { radius, space, themedStyles } from '../../theme';
@@ -16,6 +16,8 @@ export const FigureHint = memo(({ icon, text }: { icon: GlyphName; text: string 
   </View>
 ));
 
+const WIDEST = 420;
+
 interface FrameProps {
   /** What is shown, and what a tap does. */
   name: string;
@@ -28,8 +30,10 @@ interface FrameProps {
 /** A figure on white, in both themes. Its hint sits below it, where it can hide nothing. */
 export function FigureFrame({ name, hint, children, ...rest }: FrameProps) {
   const styles = useStyles();
+  // On its side, a phone has width to spare and no height.
+  const maxWidth = Math.min(WIDEST, useWindowDimensions().height * 0.8);
   return (
-    <Tappable {...rest} aria-label={name} style={styles.frame}>
+    <Tappable {...rest} aria-label={name} style={[styles.frame, { maxWidth }]}>
       <View style={styles.paper}>{children}</View>
       {hint !== undefined && <FigureHint icon="enlarge" text={hint} />}
     </Tappable>
@@ -59,7 +63,7 @@ export function FramedFigure({ figure, onEnlarge, testID }: Props) {
 const useStyles = themedStyles(({ solid, surface }) => ({
   frame: {
     width: '100%',
-    maxWidth: 420,
+
     alignSelf: 'center',
     gap: space.xs,
     marginBottom: -space.xs,

@@ -11,10 +11,17 @@ interface Props {
 
 /** A mark and a word as well as a colour. Japanese marking reads a tick as wrong, so it is ○. */
 export function Verdict({ isCorrect, small, ...rest }: Props) {
-  const tone = isCorrect ? 'correct' : 'wrong';
+  const [tone, mark] = isCorrect ? (['correct', '○'] as const) : (['wrong', '×'] as const);
   return (
     <Words {...rest} kind={small ? 'cell' : 'cardTitle'} ink={tone} centred>
-      {`${isCorrect ? '○' : '×'} ${useWording().question[tone]}`}
+      {small ? (
+        mark
+      ) : (
+        <Words kind="title" ink={tone}>
+          {mark}
+        </Words>
+      )}{' '}
+      {useWording().question[tone]}
     </Words>
   );
 }

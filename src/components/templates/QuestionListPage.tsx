@@ -32,8 +32,16 @@ export function QuestionListPage(props: Props) {
       selected={section}
       onSelect={props.onSection}
       options={[
-        { value: 'bank', label: `${common.mockExams} ${counts.bank}`, testID: 'section-bank' },
-        { value: 'drill', label: `${common.drill} ${counts.drill}`, testID: 'section-drill' },
+        {
+          value: 'bank',
+          label: lists.withCount(common.mockExams, counts.bank),
+          testID: 'section-bank',
+        },
+        {
+          value: 'drill',
+          label: lists.withCount(common.drill, counts.drill),
+          testID: 'section-drill',
+        },
       ]}
     />
   );

@@ -102,8 +102,8 @@ export const viewer = both(
     zoomIn: 'Zoom in',
     zoomOut: 'Zoom out',
     whole: 'Fit to screen',
-    callout: 'Callout',
-    board: 'Board',
+    callout: 'Marker',
+    board: 'Panel',
     notes: 'Notes',
   },
 );

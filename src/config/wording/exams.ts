@@ -22,7 +22,7 @@ export const examStart = both(
     startTimed: '本番モードで始める',
     practice: '練習モード',
     timed: '本番モード',
-    practiceHint: '1問ごとに正解と解説を表示します。\n時間制限はありません。',
+    practiceHint: '練習モードでは、1問ごとに正解と解説を表示します。時間制限はありません。',
     timedHint: (minutes: number) =>
       `制限時間は${minutes}分。提出するまで正解は表示されず、解答は何度でも変えられます。中断している間は時計が止まります。`,
     breakdown: '出題の内訳',
@@ -41,7 +41,8 @@ export const examStart = both(
     startTimed: 'Start a timed sitting',
     practice: 'Practice',
     timed: 'Timed',
-    practiceHint: 'The answer and its explanation follow each question. There is no time limit.',
+    practiceHint:
+      'In practice mode, the answer and its explanation follow each question. There is no time limit.',
     timedHint: minutes =>
       `${minutes} minutes. Skip, flag and change answers; nothing is marked until you hand in. The clock stops while you are away.`,
     breakdown: 'By topic',

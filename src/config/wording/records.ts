@@ -1,4 +1,4 @@
-import { both, counted } from './both';
+import { both } from './both';
 
 export const stats = both(
   {
@@ -22,8 +22,7 @@ export const stats = both(
     emptyHint: 'Your accuracy, scores over time and weak topics will show here.',
     accuracy: 'accuracy',
     overall: 'Overall accuracy',
-    tally: (correct, answered) =>
-      `${correct} correct of ${counted(answered, 'answer')} to exam questions`,
+    tally: (correct, answered) => `${correct} of ${answered} correct on mock exam questions`,
     met: 'Answered at least once',
     trend: 'Mock exam scores',
     trialTrend: 'Fresh paper scores',

@@ -3,6 +3,8 @@ import { useEffect, useMemo } from 'react';
 import type { ReactNode } from 'react';
 import BootSplash from 'react-native-bootsplash';
 import { useStore } from 'zustand';
+import { BundledImages } from '../../components/atoms';
+import { KnownSkills } from '../../components/molecules';
 import { ServicesContext } from '../../context';
 import { checkBank, indexBank } from '../../modules/bank';
 import { FONT_FILES } from '../../theme/fontFiles';
@@ -35,5 +37,11 @@ export function Launch({ children, ...parts }: Parts & { children: ReactNode }) 
   if (!isReady) return null;
   if (!check.ok) return <FaultyBank faults={check.faults} />;
   if (fault) return <StorageTrouble kind={fault.kind} records={records} />;
-  return <ServicesContext value={services}>{children}</ServicesContext>;
+  return (
+    <ServicesContext value={services}>
+      <BundledImages value={source.images}>
+        <KnownSkills value={parts.course.skills}>{children}</KnownSkills>
+      </BundledImages>
+    </ServicesContext>
+  );
 }

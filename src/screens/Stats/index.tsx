@@ -1,27 +1,26 @@
 import { ActionButton, AfterPaint, Card, GlyphButton, Words } from '../../components/atoms';
-import { Message, MeterRow } from '../../components/molecules';
-import { ScoreCard } from '../../components/organisms';
+import { Message } from '../../components/molecules';
 import { ScrollPage } from '../../components/templates';
 import { useWording } from '../../config';
 import { useServices } from '../../context';
 import { useGo, useProgress } from '../../hooks';
-import { EXAM_NUMBERS } from '../../modules/bank';
 import { bankAccuracy, drillAccuracy } from '../../modules/stats';
 import { Coaching } from './components/Coaching';
+import { ExamStats } from './components/ExamStats';
 import { Scores } from './components/Scores';
 import { StudyCalendar } from './components/StudyCalendar';
 import { TopicBars } from './components/TopicBars';
 
 export function Stats() {
   const { bank, skills } = useServices();
-  const { common, lists, result, settings, stats, tabs } = useWording();
+  const { lists, result, settings, stats, tabs } = useWording();
   const go = useGo();
   const progress = useProgress(all => all);
-  const { overall, topics, met } = bankAccuracy(progress.statuses, bank.questions);
+  const exams = bankAccuracy(progress.statuses, bank.questions);
   const drills = drillAccuracy(progress.skills, skills);
-  const total = bank.questions.length;
+  const hasExams = exams.met > 0 || progress.sittings.some(sitting => sitting.examNo);
   const hasTrials = progress.sittings.some(sitting => !sitting.examNo);
-  const isEmpty = !met && !drills.met && !progress.sittings.length;
+  const isEmpty = !hasExams && !hasTrials && !drills.met;
 
   return (
     <ScrollPage
@@ -42,32 +41,7 @@ export function Stats() {
         </Message>
       ) : (
         <>
-          <ScoreCard
-            ring={{
-              testID: 'overall-accuracy',
-              share: (overall.percent ?? 0) / 100,
-              value: overall.percent === undefined ? common.none : `${overall.percent}%`,
-              caption: stats.accuracy,
-            }}
-            below={
-              <MeterRow
-                testID="questions-met"
-                label={stats.met}
-                value={`${met} / ${total}`}
-                share={met / total}
-              />
-            }
-          >
-            <Words kind="cardTitle" heading={2}>
-              {stats.overall}
-            </Words>
-            <Words ink="secondary">{stats.tally(overall.correct, overall.answered)}</Words>
-          </ScoreCard>
-          <Scores papers={[...EXAM_NUMBERS]} graphTitle={stats.trend} listTitle={result.past}>
-            <Card title={stats.byTopic} testID="topic-bars">
-              <TopicBars topics={topics} />
-            </Card>
-          </Scores>
+          {hasExams && <ExamStats accuracy={exams} />}
           <AfterPaint>
             <Coaching />
             {hasTrials && (

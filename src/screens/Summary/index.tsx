@@ -1,16 +1,18 @@
-import { ActionButton, Words } from '../../components/atoms';
+import { ActionButton, Panel, Words } from '../../components/atoms';
 import { QuestionList, ScoreCard } from '../../components/organisms';
 import { ScrollPage, WaitingPage } from '../../components/templates';
 import { useWording } from '../../config';
-import { useGo, useRun, useStartMade } from '../../hooks';
+import { useGo, useLearner, useRun, useStartMade } from '../../hooks';
+import { todaysGoal } from '../../modules/coach';
 import { outcomeOf } from '../../modules/exam';
 import type { ScreenProps } from '../../navigation/routes';
 
 /** The end of any run that is not a paper: no score and no verdict. */
 export function Summary({ route }: ScreenProps<'Summary'>) {
-  const { common, result } = useWording();
+  const { coach, common, result } = useWording();
   const go = useGo();
   const startMade = useStartMade();
+  const { remaining } = todaysGoal(useLearner());
   const open = useRun(route.params.sessionId);
   if (!open) return <WaitingPage onBack={go.back} />;
 
@@ -28,7 +30,7 @@ export function Summary({ route }: ScreenProps<'Summary'>) {
           <ActionButton
             testID="home"
             label={common.home}
-            look={subject ? 'outlined' : 'primary'}
+            look={subject && remaining ? 'outlined' : 'primary'}
             grow
             onPress={() => go.toTab('Home')}
           />
@@ -36,6 +38,7 @@ export function Summary({ route }: ScreenProps<'Summary'>) {
             <ActionButton
               testID="again"
               label={result.again}
+              look={remaining ? 'primary' : 'outlined'}
               grow
               onPress={() => startMade({ mode, subject }, { how: 'replace' })}
             />
@@ -44,6 +47,13 @@ export function Summary({ route }: ScreenProps<'Summary'>) {
       }
     >
       <ScoreCard
+        below={
+          <Panel tone={remaining ? undefined : 'correct'}>
+            <Words bold centred>
+              {remaining ? coach.toGo(remaining) : coach.done}
+            </Words>
+          </Panel>
+        }
         ring={{
           share: correct.length / (total || 1),
           value: String(correct.length),

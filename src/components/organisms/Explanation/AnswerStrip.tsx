@@ -6,7 +6,7 @@ import { Panel, Words } from '../../atoms';
 import { LabelBadge } from '../../molecules';
 import type { Judged } from './judged';
 
-/** The chosen and the correct choice at a glance. Each is in full on the page behind. */
+/** The chosen and the correct choice at a glance. Each is in full on the page behind, where alone a fraction has room. */
 export function AnswerStrip({ choices }: { choices: Judged[] }) {
   const wording = useWording().explanation;
   const flexBasis = 130 * useTheme().textScale;
@@ -26,9 +26,11 @@ export function AnswerStrip({ choices }: { choices: Judged[] }) {
               <Words kind="caption" ink="secondary">
                 {isChosen ? wording.yourAnswer : wording.correctAnswer}
               </Words>
-              <Words bold numberOfLines={1}>
-                {name ?? plainText(text)}
-              </Words>
+              {!text.includes('}/{') && (
+                <Words bold numberOfLines={1}>
+                  {name ?? plainText(text)}
+                </Words>
+              )}
             </View>
           </Panel>
         ))}

@@ -18,14 +18,23 @@ import type { Task } from '../hooks/useExercise';
 import { Board } from './Board';
 
 /** A long reply scrolls, rather than taking more of the screen than this from the drawing. */
-const REPLY_SHARE = 0.18;
+const REPLY_SHARE = 0.2;
+/** On a shorter screen the board comes first, or it would open out of sight. */
+const ROOM_FOR_BOTH = 740;
 
 export function Desk({ onAnother, ...task }: Task & { onAnother(): void }) {
   const { language, trainer: wording } = useWording();
   const go = useGo();
   const { view, reply, circuit, stepsDone, ...act } = useExercise(task);
   const singleLine = useMemo(() => task.trainer.singleLineFigure(circuit), [task.trainer, circuit]);
-  const maxHeight = useWindowDimensions().height * REPLY_SHARE;
+  const { height } = useWindowDimensions();
+  const maxHeight = height * REPLY_SHARE;
+  const isTall = height >= ROOM_FOR_BOTH;
+  const given = (
+    <Card title={wording.singleLine} dense>
+      <FramedFigure figure={singleLine} onEnlarge={go.toFigure} />
+    </Card>
+  );
   const step = view.steps[stepsDone];
   const heading = step
     ? `${wording.step(stepsDone + 1, view.steps.length)}  ${step.title}`
@@ -86,9 +95,7 @@ export function Desk({ onAnother, ...task }: Task & { onAnother(): void }) {
         )
       }
     >
-      <Card title={wording.singleLine} dense>
-        <FramedFigure figure={singleLine} onEnlarge={go.toFigure} />
-      </Card>
+      {isTall && given}
       <Board
         view={view}
         picked={reply.picked}
@@ -96,6 +103,7 @@ export function Desk({ onAnother, ...task }: Task & { onAnother(): void }) {
         onTerminal={act.tapTerminal}
         onSwitch={act.tapSwitch}
       />
+      {!isTall && given}
     </ScrollPage>
   );
 }

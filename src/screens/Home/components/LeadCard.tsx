@@ -18,6 +18,8 @@ export function LeadCard() {
   const { target, remaining, due, unmet, daysLeft, outlook } = todaysGoal(learner);
   const needsDate = daysLeft === undefined || outlook === 'datePassed';
 
+  const startLabel = learner.answeredToday ? coach.goOn : coach.start;
+
   function advice() {
     if (outlook !== 'noDate' && outlook !== 'onTrack') return coach.outlooks[outlook];
     if (unmet === learner.skills.length) return coach.welcome;
@@ -52,7 +54,7 @@ export function LeadCard() {
       </View>
       <View style={[layout.wrap, styles.actions]}>
         <ActionButton
-          label={remaining ? coach.start : coach.more}
+          label={remaining ? startLabel : coach.more}
           onPress={start}
           {...resume}
           testID="todays-study"

@@ -30,7 +30,7 @@ export function Tile({ icon, title, count, drills, countID, onPress }: Props) {
           <Words testID={countID} kind="count">
             {count}
           </Words>
-          <Words kind="caption" ink="muted" style={layout.fill}>
+          <Words kind="caption" bold ink="accent" style={layout.fill}>
             {drills > 0 && `＋${common.drill} ${drills}`}
           </Words>
           <Glyph name="forward" size={18} ink="muted" />

@@ -15,7 +15,8 @@ export const KINDS: readonly { ask: Ask; skill: string }[] = [
   { ask: 'connectors', skill: 'box-connector-count' },
 ];
 
+/** A beginner meets the members in this order, so the circuit on its own comes before the plan. */
 export const wiringTemplates: Template[] = KINDS.flatMap(({ ask, skill }) => [
-  planTemplate(ask, skill),
   drawnTemplate(ask, skill),
+  planTemplate(ask, skill),
 ]);
