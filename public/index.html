@@ -10,7 +10,7 @@
       body { margin: 0; overflow: hidden; background: light-dark(#e5e5ea, #060818); line-break: strict; touch-action: manipulation; }
       #root { display: flex; margin: 0 auto; }
       /* A desktop window shows the phone's layout; a tablet gets its own. */
-      @media (hover: hover) and (min-width: 560px) {
+      @media (not (pointer: coarse)) and (min-width: 560px) {
         #root { max-width: 430px; overflow: hidden; box-shadow: 0 0 40px rgb(13 17 43 / 18%); }
       }
       #bootsplash { position: fixed; inset: 0; display: grid; place-content: center; background: #1a2151; }

@@ -22,7 +22,7 @@ export interface Print {
 const CACHE = fromRoot('node_modules/.cache/tsuden');
 
 /** Android halves an image whose longer side is past this. */
-export const LONGEST_SIDE = 2048;
+const LONGEST_SIDE = 2048;
 
 /** Pixels to a unit, and the palette. Together they keep a phone's bundle within 15 MB. */
 const BLACK_INK = { scale: 3, colours: 4 };

@@ -18,5 +18,3 @@ export const generatedId = (question: Question) =>
   `${GENERATED}${question.skill}/${fingerprint(question)}-${hash(JSON.stringify(question))}`;
 
 export const isGeneratedId = (id: string) => id.startsWith(GENERATED);
-
-export const skillOfGeneratedId = (id: string) => id.split('/')[1] ?? '';

@@ -2,7 +2,7 @@ import type { Clock } from '../clock';
 import type { RecordRepository } from './repository';
 import type { Change } from './types';
 
-export const SLOW_WRITE_MS = 2000;
+const SLOW_WRITE_MS = 2000;
 const RETRY_PAUSE_MS = 5000;
 
 interface Parcel {

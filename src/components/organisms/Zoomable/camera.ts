@@ -18,7 +18,7 @@ export interface Stage {
   closest: number;
 }
 
-export function scaleToFit({ width, height }: Size, screen: Size): number {
+function scaleToFit({ width, height }: Size, screen: Size): number {
   'worklet';
   return Math.min(screen.width / width, screen.height / height);
 }
