@@ -1,6 +1,7 @@
 import { isDeepStrictEqual } from 'node:util';
 import { isDrawing } from '../../../src/modules/bank';
 import type { BankQuestion, ImageRef, PlanSheet } from '../../../src/modules/bank';
+import { viewOf } from '../../../src/modules/drawing';
 import type { Content } from '../load';
 import type { DrawnPlan } from '../load/plans';
 import { planCrop } from '../planCrop';
@@ -59,10 +60,7 @@ export function createImageSet({ gallery, drawnPlans }: Content) {
         return { ...region, image: add(`plan_${id}_${row.at}_${column.at}`, print) };
       }),
     );
-    const overview = add(
-      `plan_${id}`,
-      planCrop({ sheet: id, focus: { x: 0, y: 0, width, height } }, drawnPlans),
-    );
+    const overview = add(`plan_${id}`, planCrop({ sheet: id, focus: viewOf(svg) }, drawnPlans));
     return { id, title, description, width, height, notes, board, overview, tiles };
   }
 

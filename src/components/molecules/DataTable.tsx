@@ -1,6 +1,7 @@
 import { ScrollView, View } from 'react-native';
 import type { Table } from '../../modules/course';
 import { labelWidth } from '../../modules/drawing';
+import { sumOf } from '../../modules/lists';
 import { radius, themedStyles } from '../../theme';
 import { Prose, useLettering } from '../atoms';
 
@@ -21,7 +22,7 @@ export function DataTable({ table: { head, rows } }: { table: Table }) {
     const width = Math.min(widest, NARROWEST) * fontSize + 2 * PADDING;
     return { width, flexGrow: Math.max(1, Math.min(widest, WIDEST) - NARROWEST) };
   });
-  const minWidth = columns.reduce((sum, column) => sum + column.width, 0);
+  const minWidth = sumOf(columns, column => column.width);
 
   return (
     <ScrollView

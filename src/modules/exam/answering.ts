@@ -1,9 +1,10 @@
 import type { Question } from '../bank';
 import { doubt } from '../coach';
+import { withAnswers } from '../records';
 import type { Action } from '../records';
 import { grade } from './grading';
 import type { Reply } from './grading';
-import { finished, isUnfinished, nextIndex, withAnswers } from './runs';
+import { finished, isUnfinished, nextIndex } from './runs';
 import type { Exists } from './runs';
 
 /** The answer, its counters and the session's place, or its end and score, as one change. */

@@ -1,6 +1,6 @@
 import { isGeneratedId } from '../bank';
 import type { Question } from '../bank';
-import type { Action, Answer, Progress, Run, Session } from '../records';
+import type { Action, Progress, Run, Session } from '../records';
 
 export const SITTING_MINUTES = 120;
 export const SITTING_MS = SITTING_MINUTES * 60_000;
@@ -41,11 +41,6 @@ export function nextIndex({ session, answers }: Run, exists: Exists): number {
   const index = session.questionIds.findIndex(id => !answers[id] && exists(id));
   return index < 0 ? session.questionIds.length : index;
 }
-
-export const withAnswers = ({ session, answers }: Run, added: Answer[]): Run => ({
-  session,
-  answers: { ...answers, ...Object.fromEntries(added.map(answer => [answer.questionId, answer])) },
-});
 
 export const startRun =
   ({ questions, isTimed, ...kind }: RunRequest): Action =>

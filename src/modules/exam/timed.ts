@@ -1,7 +1,8 @@
 import type { Label, Question } from '../bank';
+import { withAnswers } from '../records';
 import type { Action, AnswerSheet } from '../records';
 import { grade } from './grading';
-import { finished, isUnfinished, withAnswers } from './runs';
+import { finished, isUnfinished } from './runs';
 
 export interface SheetEdit {
   remainingMs: number;

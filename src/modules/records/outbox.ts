@@ -7,7 +7,7 @@ const RETRY_PAUSE_MS = 5000;
 
 interface Parcel {
   change: Change;
-  /** Called once: when it is saved, or when it first fails or turns out slow. */
+  /** Only the first call counts: when it is saved, or when it fails or turns out slow. */
   settle(isSaved: boolean): void;
 }
 

@@ -1,4 +1,5 @@
-import type { Change, Progress, Run, Session, Sitting } from './types';
+import { unique } from '../lists';
+import type { Answer, Change, Progress, Run, Session, Sitting } from './types';
 
 export const NO_PROGRESS: Progress = {
   settings: { fontScale: 1, language: 'system' },
@@ -20,13 +21,18 @@ function withRows<Row>(table: Record<string, Row>, rows: Row[] = [], keyOf: (row
   return { ...table, ...Object.fromEntries(rows.map(row => [keyOf(row), row])) };
 }
 
+export const withAnswers = ({ session, answers }: Run, added: Answer[]): Run => ({
+  session,
+  answers: withRows(answers, added, answer => answer.questionId),
+});
+
 function runsAfter(runs: Progress['runs'], { sessions, answers = [] }: Change) {
   const begun = sessions?.map((session): Run => ({ answers: {}, ...runs[session.id], session }));
   const current = withRows(runs, begun, run => run.session.id);
-  const answered = [...new Set(answers.map(answer => answer.sessionId))].flatMap(id => {
+  const answered = unique(answers.map(answer => answer.sessionId)).flatMap(id => {
     const run = current[id];
     const own = answers.filter(answer => answer.sessionId === id);
-    return run ? { ...run, answers: withRows(run.answers, own, one => one.questionId) } : [];
+    return run ? withAnswers(run, own) : [];
   });
   return withRows(current, answered, run => run.session.id);
 }

@@ -2,6 +2,7 @@ import { TOPICS } from '../bank';
 import type { Question, TopicId } from '../bank';
 import type { Skill } from '../course';
 import { percent } from '../exam';
+import { sumOf } from '../lists';
 import type { Progress } from '../records';
 
 export interface Tally {
@@ -18,8 +19,8 @@ interface Count {
 }
 
 function tally(counts: Count[]): Tally {
-  const answered = counts.reduce((sum, count) => sum + count.answered, 0);
-  const correct = counts.reduce((sum, count) => sum + count.correct, 0);
+  const answered = sumOf(counts, count => count.answered);
+  const correct = sumOf(counts, count => count.correct);
   return { answered, correct, percent: answered ? percent(correct, answered) : undefined };
 }
 

@@ -4,6 +4,7 @@ import { ScrollPage } from '../../components/templates';
 import { useWording } from '../../config';
 import { useGo, useTeaching } from '../../hooks';
 import type { Item } from '../../modules/course';
+import { unique } from '../../modules/lists';
 
 const KINDS = ['picture', 'symbol'] as const;
 
@@ -13,7 +14,7 @@ export function PictureBook() {
   const [kind, setKind] = useState<Item['kind']>('picture');
   const [picked, setPicked] = useState<string>();
   const items = useTeaching()?.items.filter(item => item.kind === kind) ?? [];
-  const families = [...new Set(items.map(item => item.family))];
+  const families = unique(items.map(item => item.family));
   const family = families.find(one => one === picked) ?? families[0];
 
   return (
