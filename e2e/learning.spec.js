@@ -45,7 +45,9 @@ test('a note and a similar question open over an exam without disturbing it', as
   await app.startExam();
   await app.tap(choiceOf(paper(1)[0], true), 'unsure');
   await app.readOn('open-note', 'start-drill', 'choice-0', 'quit', 'back');
-  await app.tap('try-similar');
+  // A browser lays the sheet out afresh on the way back, and it may settle at either height.
+  await app.page.waitForTimeout(1500);
+  await app.readOn('try-similar');
   await expect(app.find('progress')).toHaveText('1 / 1');
   await app.tap('choice-0', 'next');
   await expect(app.find('progress')).toHaveText('1 / 50');

@@ -41,8 +41,9 @@ export function candidateOn(page) {
     async readOn(...ids) {
       await find('explanation').waitFor();
       await expect(find('sheet-handle').and(page.locator(':disabled'))).toHaveCount(0);
-      if (await find('sheet-handle').count()) await tap('sheet-handle');
-      await expect(find('sheet-handle').and(page.locator('[aria-expanded=false]'))).toHaveCount(0);
+      const peeking = find('sheet-handle').and(page.locator('[aria-expanded=false]'));
+      if (await peeking.count()) await tap('sheet-handle');
+      await expect(peeking).toHaveCount(0);
       await tap(...ids);
     },
 
