@@ -1,6 +1,6 @@
 import { createRandom } from '../src/modules/random';
 import { candidateOn } from './support/candidate';
-import { databaseBytes, inspectDatabase, patchDatabase } from './support/databaseFile';
+import { damage, databaseBytes, inspectDatabase, makeNewer } from './support/databaseFile';
 import { choiceOf, expect, paper, test } from './support/fixtures';
 
 const KILLS = Number(process.env.KILLS ?? 4);
@@ -54,35 +54,39 @@ test(`no answer that was moved past is lost in ${KILLS} kills at random moments`
   expect(movedPast).toBeGreaterThan(0);
 });
 
-test('a full disk shows the toast, the exam goes on, and all is saved once there is room', async ({
-  app,
-  page,
-}) => {
-  const setDiskFull = isFull =>
-    page.workers()[0].evaluate(full => {
-      const { prototype } = globalThis.FileSystemSyncAccessHandle;
-      globalThis.realWrite ??= prototype.write;
-      const refuse = () => {
-        throw new DOMException('No space', 'QuotaExceededError');
-      };
-      prototype.write = full ? refuse : globalThis.realWrite;
-    }, isFull);
+/** An answer takes some 45 writes: first to the journal, then to the database itself. */
+for (const writes of [0, 10, 34]) {
+  test(`a disk that fills after ${writes} writes shows the toast, the exam goes on, and all is saved once there is room`, async ({
+    app,
+    page,
+  }) => {
+    const leaveRoomFor = count =>
+      page.workers()[0].evaluate(left => {
+        const { prototype } = globalThis.FileSystemSyncAccessHandle;
+        const write = (globalThis.realWrite ??= prototype.write);
+        prototype.write = function (...parts) {
+          if (left-- <= 0) throw new DOMException('No space', 'QuotaExceededError');
+          return write.apply(this, parts);
+        };
+      }, count);
 
-  await app.open();
-  await app.startExam();
-  await app.answer(questions.slice(0, 2));
-  app.allowErrors(/No space/);
-  await setDiskFull(true);
-  await app.answer(questions.slice(2, 5), () => false);
-  await expect(app.find('toast')).toContainText('progress could not be saved');
-  await setDiskFull(false);
-  await app.answer(questions.slice(5, 8));
-  await expect(app.find('toast')).toHaveCount(0);
+    await app.open();
+    await app.startExam();
+    await app.answer(questions.slice(0, 2));
+    await expect(app.find('progress')).toHaveText('3 / 50');
+    app.allowErrors(/No space/);
+    await leaveRoomFor(writes);
+    await app.answer(questions.slice(2, 5), () => false);
+    await expect(app.find('toast')).toContainText('progress could not be saved');
+    await leaveRoomFor(Infinity);
+    await app.answer(questions.slice(5, 8));
+    await expect(app.find('toast')).toHaveCount(0);
 
-  await page.reload();
-  await expect(app.find('exam-card-1')).toContainText('8/50');
-  await expect(app.find('review-count')).toHaveText('3');
-});
+    await page.reload();
+    await expect(app.find('exam-card-1')).toContainText('8/50');
+    await expect(app.find('review-count')).toHaveText('3');
+  });
+}
 
 test('a slow write holds up no verdict, shows the toast, and counts once', async ({
   app,
@@ -110,18 +114,12 @@ async function answerOne(app) {
   await expect(app.find('exam-card-1')).toContainText('1/50');
 }
 
-/** The file may stay locked for a moment after the app's page has gone. */
-async function patched(page, position, bytes) {
-  await expect(() => patchDatabase(page, position, bytes)).toPass();
-  return databaseBytes(page);
-}
-
 test('a damaged database is named, and replaced only after a confirmation', async ({
   app,
   page,
 }) => {
   await answerOne(app);
-  const bytes = await patched(page, 0, [1, 2, 3, 4]);
+  const bytes = await damage(page);
   await app.open();
   await app.tap('retry', 'start-afresh', 'dialog-cancel');
   await expect(app.find('storage-damaged')).toContainText('damaged');
@@ -134,9 +132,8 @@ test('a damaged database is named, and replaced only after a confirmation', asyn
 });
 
 test('a database from a newer app is named and left untouched', async ({ app, page }) => {
-  const USER_VERSION_AT = 60;
   await answerOne(app);
-  const bytes = await patched(page, USER_VERSION_AT, [0, 0, 0, 99]);
+  const bytes = await makeNewer(page);
   await app.open();
   await app.tap('retry');
   await expect(app.find('storage-newer')).toContainText('newer version');

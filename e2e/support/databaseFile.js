@@ -1,3 +1,4 @@
+import { expect } from '@playwright/test';
 import initSqlJs from 'sql.js';
 
 /** expo-sqlite keeps each file in a pool, behind a header that holds its name. */
@@ -30,7 +31,7 @@ async function withFile(page, patch) {
   );
 }
 
-export const patchDatabase = (page, position, bytes) => withFile(page, { position, bytes });
+const patchDatabase = (page, position, bytes) => withFile(page, { position, bytes });
 
 export const databaseBytes = page => withFile(page);
 
@@ -39,3 +40,14 @@ export async function inspectDatabase(page) {
   const database = new (await initSqlJs()).Database(await withFile(page));
   return query => database.exec(query)[0]?.values ?? [];
 }
+
+const USER_VERSION_AT = 60;
+
+/** Gives the file's new bytes. It may stay locked for a moment after the app's page has gone. */
+async function patched(page, position, bytes) {
+  await expect(() => patchDatabase(page, position, bytes)).toPass();
+  return databaseBytes(page);
+}
+
+export const damage = page => patched(page, 0, [1, 2, 3, 4]);
+export const makeNewer = page => patched(page, USER_VERSION_AT, [0, 0, 0, 99]);

@@ -1,5 +1,5 @@
 import type { RecordRepository } from '../../modules/records';
-import { createConnection } from './connection';
+import { createConnection, GivenUp } from './connection';
 import { readGenerated, readProgress, readRun } from './reading';
 import { inTransaction } from './sql';
 import type { SqlFile } from './sql';
@@ -17,7 +17,7 @@ export function createSqlRepository(file: SqlFile): RecordRepository {
       withSql(sql =>
         inTransaction(sql, async () => {
           for (const change of changes) await writeChange(sql, change);
-          if (isGivenUp()) throw new Error('The write took too long');
+          if (isGivenUp()) throw new GivenUp('The write took too long');
         }),
       ),
     release,
