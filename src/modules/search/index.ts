@@ -10,16 +10,20 @@ export interface Document<Hit> {
 
 const KATAKANA_OFFSET = 'ア'.charCodeAt(0) - 'あ'.charCodeAt(0);
 
-/** One spelling for all widths, both letter cases and both kana, with or without ー and markup. */
-const fold = (text: string) =>
+/** One spelling for all widths, both letter cases and both kana, with or without markup. */
+const spell = (text: string) =>
   text
     .normalize('NFKC')
     .toLowerCase()
     .replace(/[ァ-ヶ]/g, kana => String.fromCharCode(kana.charCodeAt(0) - KATAKANA_OFFSET))
-    .replace(/[ ー・\-‐−–—_^{}*「」]/g, '');
+    .replace(/[ ・\-‐−–—_^{}*「」]/g, '');
+
+const shorten = (spelt: string) => spelt.replace(/ー/g, '');
+const fold = (text: string) => shorten(spell(text));
 
 /** So few kana turn up inside unrelated words, so they count only at the start of a name. */
 const FEW_KANA = /^[ぁ-ゖ]{1,2}$/;
+const BODY = 3;
 
 export function createSearch<Hit>(documents: readonly Document<Hit>[], glossary: Glossary) {
   const readings = new Map(
@@ -35,31 +39,44 @@ export function createSearch<Hit>(documents: readonly Document<Hit>[], glossary:
     names,
   }));
 
+  function alsoCalled(spelt: string) {
+    const folded = shorten(spelt);
+    return spell(
+      tradeNames.flatMap(one => (folded.includes(one.term) ? one.names : [])).join('\n'),
+    );
+  }
+  const everyForm = (spelt: string) =>
+    ['', spelt, shorten(spelt), spoken(shorten(spelt))].join('\n');
+
+  /** Whether a field holds the word. リレー is told apart by its ー, where りれ would not be. */
+  function finder(spelt: string) {
+    const word = shorten(spelt);
+    const isShort = FEW_KANA.test(word);
+    const anywhere = isShort ? [spelt].filter(form => form.length > 2) : [word, spoken(word)];
+    return (field: string, at: number) =>
+      anywhere.some(form => field.includes(form)) || (at < BODY && field.includes(`\n${word}`));
+  }
+
   const index = documents.map(({ hit, title, keywords, body }) => {
-    const [heading = '', names = '', text = ''] = [title, keywords.join('\n'), body].map(fold);
-    const alsoCalled = (folded: string) =>
-      fold(tradeNames.flatMap(one => (folded.includes(one.term) ? one.names : [])).join('\n'));
+    const [heading = '', names = '', text = ''] = [title, keywords.join('\n'), body].map(spell);
+
     const fields = [`${heading}\n${alsoCalled(heading)}`, names, alsoCalled(text), text];
-    return { hit, fields: fields.map(field => `\n${field}\n${spoken(field)}`) };
+    return { hit, fields: fields.map(everyForm) };
   });
 
   /** Documents that hold every word of the query, those with it in their title first. */
   return function search(query: string): Hit[] {
     const words = query
       .split(/[\s、，,]+/)
-      .map(fold)
-      .filter(Boolean)
-      .map(word =>
-        FEW_KANA.test(word) ? { forms: [`\n${word}`], depth: -1 } : { forms: [word, spoken(word)] },
-      );
+      .map(spell)
+      .filter(shorten)
+      .map(finder);
     if (!words.length) return [];
 
     return index
       .map(({ hit, fields }) => ({
         hit,
-        places: words.map(({ forms, depth }) =>
-          fields.slice(0, depth).findIndex(field => forms.some(form => field.includes(form))),
-        ),
+        places: words.map(holdsWord => fields.findIndex(holdsWord)),
       }))
       .filter(({ places }) => !places.includes(-1))
       .sort((a, b) => Math.max(...a.places) - Math.max(...b.places))
