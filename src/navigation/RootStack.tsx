@@ -62,29 +62,29 @@ export function RootStack() {
         screenOptions={{ headerShown: false, animation, animationDuration: 150 }}
       >
         <Stack.Screen name="Tabs" component={Tabs} />
-        <Stack.Screen name="ExamStart" component={ExamStart} />
-        <Stack.Screen name="Result" component={Result} getId={bySession} />
-        <Stack.Screen name="Summary" component={Summary} getId={bySession} />
-        <Stack.Screen name="PastResults" component={PastResults} />
-        <Stack.Screen name="QuestionDetail" component={QuestionDetail} />
-        <Stack.Screen name="PlanNotes" component={PlanNotes} />
-        <Stack.Screen name="Settings" component={Settings} />
-        <Stack.Screen name="Licences" component={Licences} />
-        <Stack.Screen name="Learn" component={Learn} />
-        <Stack.Screen name="Note" component={Note} />
-        <Stack.Screen name="PictureBook" component={PictureBook} />
-        <Stack.Screen name="BookEntry" component={BookEntry} />
-        <Stack.Screen name="Search" component={Search} />
-        <Stack.Screen name="Trainer" component={Trainer} />
-        <Stack.Screen name="WiringSteps" component={WiringSteps} />
-        <Stack.Screen name="ChooseStudy" component={ChooseStudy} />
-        <Stack.Screen name="ExamDate" component={ExamDate} />
+        <Stack.Screen name="ExamStart" getComponent={() => ExamStart} />
+        <Stack.Screen name="Result" getComponent={() => Result} getId={bySession} />
+        <Stack.Screen name="Summary" getComponent={() => Summary} getId={bySession} />
+        <Stack.Screen name="PastResults" getComponent={() => PastResults} />
+        <Stack.Screen name="QuestionDetail" getComponent={() => QuestionDetail} />
+        <Stack.Screen name="PlanNotes" getComponent={() => PlanNotes} />
+        <Stack.Screen name="Settings" getComponent={() => Settings} />
+        <Stack.Screen name="Licences" getComponent={() => Licences} />
+        <Stack.Screen name="Learn" getComponent={() => Learn} />
+        <Stack.Screen name="Note" getComponent={() => Note} />
+        <Stack.Screen name="PictureBook" getComponent={() => PictureBook} />
+        <Stack.Screen name="BookEntry" getComponent={() => BookEntry} />
+        <Stack.Screen name="Search" getComponent={() => Search} />
+        <Stack.Screen name="Trainer" getComponent={() => Trainer} />
+        <Stack.Screen name="WiringSteps" getComponent={() => WiringSteps} />
+        <Stack.Screen name="ChooseStudy" getComponent={() => ChooseStudy} />
+        <Stack.Screen name="ExamDate" getComponent={() => ExamDate} />
         <Stack.Group screenOptions={NO_SWIPE_BACK}>
-          <Stack.Screen name="Question" component={Question} getId={bySession} />
-          <Stack.Screen name="Sitting" component={Sitting} getId={bySession} />
-          <Stack.Screen name="Figure" component={Figure} />
-          <Stack.Screen name="Plan" component={Plan} />
-          <Stack.Screen name="DrawWiring" component={DrawWiring} />
+          <Stack.Screen name="Question" getComponent={() => Question} getId={bySession} />
+          <Stack.Screen name="Sitting" getComponent={() => Sitting} getId={bySession} />
+          <Stack.Screen name="Figure" getComponent={() => Figure} />
+          <Stack.Screen name="Plan" getComponent={() => Plan} />
+          <Stack.Screen name="DrawWiring" getComponent={() => DrawWiring} />
         </Stack.Group>
       </Stack.Navigator>
     </NavigationContainer>

@@ -1,5 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import { Platform } from 'react-native';
+import { enableScreens } from 'react-native-screens';
 import { Bookmarks } from '../screens/Bookmarks';
 import { Home } from '../screens/Home';
 import { Review } from '../screens/Review';
@@ -7,6 +9,9 @@ import { Stats } from '../screens/Stats';
 import { PillTabBar } from './PillTabBar';
 import type { TabRoutes } from './routes';
 import { ScreenGuard } from './ScreenGuard';
+
+// A phone detaches the tabs that are out of view by default, and a browser only when told.
+if (Platform.OS === 'web') enableScreens();
 
 const Tab = createBottomTabNavigator<TabRoutes>();
 
@@ -20,9 +25,9 @@ export function Tabs() {
       screenOptions={{ headerShown: false }}
     >
       <Tab.Screen name="Home" component={Home} />
-      <Tab.Screen name="Review" component={Review} />
-      <Tab.Screen name="Bookmarks" component={Bookmarks} />
-      <Tab.Screen name="Stats" component={Stats} />
+      <Tab.Screen name="Review" getComponent={() => Review} />
+      <Tab.Screen name="Bookmarks" getComponent={() => Bookmarks} />
+      <Tab.Screen name="Stats" getComponent={() => Stats} />
     </Tab.Navigator>
   );
 }
