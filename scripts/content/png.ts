@@ -5,6 +5,7 @@ import sharp from 'sharp';
 import type { Region } from '../../src/modules/bank';
 import { cropped, INK, LETTERING, PAPER, PICTURE_GROUND, viewOf } from '../../src/modules/drawing';
 import type { Svg } from '../../src/modules/drawing';
+import { perKey } from '../../src/modules/memo';
 import { fromRoot } from '../paths';
 import { digest } from './digest';
 import { JAPANESE_FONTS } from './fonts';
@@ -47,17 +48,11 @@ function forResvg(svg: Svg) {
   };
 }
 
-const outlines = new Map<Svg, Svg>();
-
 /** Lettering as paths. Setting a plan's takes over a second, so all its crops and tiles share it. */
-function outlined(svg: Svg): Svg {
-  const known = outlines.get(svg);
-  if (known) return known;
+const outlined = perKey((svg: Svg): Svg => {
   const { source, font } = forResvg(svg);
-  const made = new Resvg(source, { font }).toString().replace(/ width="[^"]*" height="[^"]*"/, '');
-  outlines.set(svg, made);
-  return made;
-}
+  return new Resvg(source, { font }).toString().replace(/ width="[^"]*" height="[^"]*"/, '');
+});
 
 function partOf({ svg, view, overlay }: Print): Svg {
   if (!view) return svg;

@@ -1,3 +1,4 @@
+import { sumOf } from '../../src/modules/lists';
 import { packageName, packagesOf } from './packages';
 import type { PhoneBundle } from './phoneBundles';
 
@@ -11,8 +12,7 @@ interface Expected {
   licensed: Set<string>;
 }
 
-export const megabytes = (parts: Buffer[]) =>
-  parts.reduce((sum, part) => sum + part.length, 0) / 1e6;
+export const megabytes = (parts: Buffer[]) => sumOf(parts, part => part.length) / 1e6;
 
 export function bundleFaults(
   { code, assets, sources }: PhoneBundle,

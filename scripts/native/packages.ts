@@ -1,11 +1,11 @@
 import { execFileSync } from 'node:child_process';
 import path from 'node:path';
+import { unique } from '../../src/modules/lists';
 import { ROOT } from '../paths';
 
 /** The folder of each package that holds one of the files. All paths are from the root. */
-export const packagesOf = (files: string[]) => [
-  ...new Set(files.flatMap(file => /^.*node_modules\/(?:@[^/]+\/)?[^/]+/.exec(file) ?? [])),
-];
+export const packagesOf = (files: string[]) =>
+  unique(files.flatMap(file => /^.*node_modules\/(?:@[^/]+\/)?[^/]+/.exec(file) ?? []));
 
 export const packageName = (folder: string) => folder.replace(/^.*node_modules\//, '');
 

@@ -1,25 +1,25 @@
+import { millisecondsInDay } from 'date-fns/constants';
 import { isBankQuestion } from '../../src/modules/bank';
 import type { BankQuestion, Question } from '../../src/modules/bank';
-import { doubt, observe } from '../../src/modules/coach';
+import { doubt, observe, RUN_LENGTH } from '../../src/modules/coach';
 import { rankedBy } from '../../src/modules/lists';
 import type { Learner } from '../../src/modules/coach';
 import type { Skill } from '../../src/modules/course';
 import { createRandom } from '../../src/modules/random';
 import type { Random } from '../../src/modules/random';
 import { createCandidate } from './candidate';
-import { RUN_LENGTH } from './methods';
 import type { Method } from './methods';
 import { standInCourse } from './standIns';
 import { drawTraits } from './traits';
 
 const FIRST_DAY = new Date(2027, 0, 4).getTime();
-const DAY_MS = 86_400_000;
+
 const MINUTE = 1 / 24 / 60;
 /** The two train rides of a day. */
 const MORNING = 8 / 24;
 const EVENING = 19 / 24;
 
-const dateAt = (time: number) => new Date(FIRST_DAY + time * DAY_MS);
+const dateAt = (time: number) => new Date(FIRST_DAY + time * millisecondsInDay);
 
 /**
  * One candidate's study by one method, without end, told evening by evening. A seed gives the same

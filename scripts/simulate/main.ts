@@ -7,7 +7,7 @@ import { answersNeeded, calibrationOf, readForecasts, seedsFrom, TARGET_SCORE } 
 import type { Readings } from './measure';
 import { METHODS } from './methods';
 import type { Method } from './methods';
-import { standInSkill } from './standIns';
+
 import { drawMemoriser } from './traits';
 
 const USAGE = 'Usage: npm run simulate -- [--candidates N] [--seed FIRST]';
@@ -96,7 +96,7 @@ runCommand(() => {
     throw new Error(USAGE);
   }
   const seeds = seedsFrom(Number(values.seed), Number(values.candidates));
-  const skills = loadContent().skills.map(one => (one.members.length ? one : standInSkill(one)));
+  const { skills } = loadContent();
   reportForecasts(skills, seeds);
   reportMemorisers(skills, seeds);
   reportEffort(skills, seeds);

@@ -1,5 +1,5 @@
 import type { BankQuestion, Question } from '../../src/modules/bank';
-import { planRun } from '../../src/modules/coach';
+import { planRun, RUN_LENGTH } from '../../src/modules/coach';
 import type { Learner } from '../../src/modules/coach';
 import type { Skill } from '../../src/modules/course';
 import type { Random } from '../../src/modules/random';
@@ -14,8 +14,6 @@ interface Situation extends StandInCourse {
 
 /** What the candidate takes up next, once the last lot of questions is done. */
 export type Method = (situation: Situation) => { questions: Question[]; isTrial?: boolean };
-
-export const RUN_LENGTH = 10;
 
 function drillOn(nextSkill: () => Skill, situation: Situation) {
   const assignments = Array.from({ length: RUN_LENGTH }, () => ({

@@ -1,6 +1,6 @@
 import { answersNeeded, calibrationOf, readForecasts, seedsFrom } from './measure';
 import { METHODS } from './methods';
-import { syllabus as skills } from './rig';
+import { syllabus as skills } from '../../test/standIns/learners';
 import { drawMemoriser } from './traits';
 
 it('holds the score on an unseen paper in the 80% range 70 to 90% of the time', () => {

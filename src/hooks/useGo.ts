@@ -11,7 +11,7 @@ import type { Session } from '../modules/records';
 import type { StackRoutes, TabRoutes } from '../navigation/routes';
 
 /** `replace` leaves nothing to come back to, as when one run follows another. */
-type How = 'push' | 'replace';
+export type How = 'push' | 'replace';
 
 function screenFor(session: Session) {
   if (session.status === 'in_progress') return session.sheet ? 'Sitting' : 'Question';

@@ -2,7 +2,7 @@ import { useEffect, useMemo, useState } from 'react';
 import { AppState } from 'react-native';
 import { useServices } from '../context';
 import { dayOf, every } from '../modules/clock';
-import { learnerOf } from '../modules/stats';
+import { learnerOf } from '../modules/records';
 import { useProgress } from './useProgress';
 
 const CHECK_DAY_EVERY_MS = 30_000;

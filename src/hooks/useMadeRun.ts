@@ -9,6 +9,7 @@ import type { RunKind } from '../modules/exam';
 import { createRandom } from '../modules/random';
 import type { Progress } from '../modules/records';
 import { useGo } from './useGo';
+import type { How } from './useGo';
 
 /** After the screen is painted, and well before it has been read. */
 const AHEAD_DELAY_MS = 200;
@@ -27,7 +28,7 @@ async function make({ bank, records, clock, teaching }: Services, kind: RunKind,
 }
 
 interface Options {
-  how?: 'push' | 'replace';
+  how?: How;
   /** For a single question: the one that it should resemble. */
   like?: Question;
   made?: Promise<Question[]>;

@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import { light } from './colours';
 import type { Colours } from './colours';
 
-export interface Theme {
+interface Theme {
   colours: Colours;
   /** The system's text size. */
   textScale: number;

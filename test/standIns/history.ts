@@ -1,3 +1,4 @@
+import { millisecondsInDay } from 'date-fns/constants';
 import { EXAM_NUMBERS, PAPER_LENGTH } from '../../src/modules/bank';
 import type { Bank, Question } from '../../src/modules/bank';
 import { answerQuestion, startRun } from '../../src/modules/exam';
@@ -14,7 +15,6 @@ interface Wanted {
   until: Date;
 }
 
-const DAY_MS = 86_400_000;
 const ANSWERS_A_DAY = 60;
 const CHANGES_A_TRANSACTION = 500;
 
@@ -31,7 +31,8 @@ export async function writeHistory(
   let changes: Change[] = [{ wipe: true }];
   let left = wanted.answers;
   let ids = 0;
-  const now = () => new Date(wanted.until.getTime() - DAY_MS * (1 + left / ANSWERS_A_DAY));
+  const now = () =>
+    new Date(wanted.until.getTime() - millisecondsInDay * (1 + left / ANSWERS_A_DAY));
 
   function perform(action: Action) {
     const change =

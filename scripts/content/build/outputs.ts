@@ -1,7 +1,7 @@
 import { readFileSync } from 'node:fs';
 import subsetFont from 'subset-font';
 import * as v from 'valibot';
-import { checkBank } from '../../../src/modules/bank';
+import { checkBank, imagesOf } from '../../../src/modules/bank';
 import type { QuestionBank } from '../../../src/modules/bank';
 import type { Course } from '../../../src/modules/course';
 import { viewOf } from '../../../src/modules/drawing';
@@ -47,8 +47,10 @@ export function outputsOf(content: Content): Output[] {
     content.drawnPlans.filter(({ plan }) => !!plan.examNo === isExam).map(sheetOf);
 
   const questions = content.questions.map(withKeys);
-  const dataVersion = `${edition}-${digest(JSON.stringify(questions)).slice(0, 6)}`;
-  const bank: QuestionBank = { dataVersion, lawDate, questions, sheets: sheets(true) };
+  const examSheets = sheets(true);
+  const figures = questions.flatMap(imagesOf).map(key => prints.get(key));
+  const dataVersion = `${edition}-${digest(JSON.stringify([questions, examSheets, figures])).slice(0, 6)}`;
+  const bank: QuestionBank = { dataVersion, lawDate, questions, sheets: examSheets };
   const course: Course = { ...content.course, sheets: sheets(false) };
   const check = checkBank(bank, key => prints.has(key));
   if (!check.ok) throw new Error(check.faults.join('\n'));

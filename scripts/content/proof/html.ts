@@ -6,7 +6,7 @@ import { parseMarkup, stressPolarity, typeset } from '../../../src/modules/text'
 import type { Piece } from '../../../src/modules/text';
 import type { Entry } from './entries';
 
-export interface Printing {
+interface Printing {
   /** Leave out keys, names and explanations, for a reader who is to solve the questions. */
   blind: boolean;
   image(source?: ImageRef | PlanView): string;

@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
+import { clamp } from '../../modules/text';
 import { layout, useTheme } from '../../theme';
 import { Words } from './Words';
 
@@ -18,7 +19,7 @@ const LENGTH = 2 * Math.PI * RING.r;
 
 export function ScoreRing({ share, value, caption, testID }: Props) {
   const { colours, textScale } = useTheme();
-  const side = SIZE * Math.min(Math.max(textScale, 1), 1.3);
+  const side = SIZE * clamp(textScale, 1, 1.3);
   return (
     <View accessible testID={testID} style={[layout.centred, { width: side, height: side }]}>
       <Svg

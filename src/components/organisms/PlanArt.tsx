@@ -1,6 +1,7 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { PlanSheet, PlanView, Region } from '../../modules/bank';
+import { wholeOf } from '../../modules/bank';
 import { Artwork } from '../atoms';
 
 interface Props {
@@ -28,13 +29,6 @@ function placed({ x, y, width, height }: Region, frame: Region) {
   } as const;
 }
 
-export const wholeSheet = ({ width, height }: Pick<Region, 'width' | 'height'>): Region => ({
-  x: 0,
-  y: 0,
-  width,
-  height,
-});
-
 export const PlanArt = memo(({ sheet, view, frame, seen }: Props) => {
   const isClose = seen.width < sheet.width * OVERVIEW_SHARE;
   const tiles = isClose ? sheet.tiles.filter(tile => overlaps(tile, seen)) : [];
@@ -42,7 +36,7 @@ export const PlanArt = memo(({ sheet, view, frame, seen }: Props) => {
   return (
     <View style={[styles.frame, { aspectRatio: frame.width / frame.height }]}>
       {(mayMove || !isClose) && (
-        <Artwork image={sheet.overview} style={placed(wholeSheet(sheet), frame)} />
+        <Artwork image={sheet.overview} style={placed(wholeOf(sheet), frame)} />
       )}
       {tiles.map(tile => (
         <Artwork key={tile.image} image={tile.image} style={placed(tile, frame)} />

@@ -1,6 +1,6 @@
 import type { BankQuestion, ImageRef, Question } from './types';
 
-export interface ExplanationParts {
+interface ExplanationParts {
   point: string;
   working: string[];
   remember?: string;

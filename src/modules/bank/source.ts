@@ -1,7 +1,7 @@
 import { isGeneratedId } from './identity';
 import type { ExamNo, QuestionBank } from './types';
 
-export interface BundledImage {
+interface BundledImage {
   width: number;
   height: number;
   /** The bundler's handle on the file. It is looked up only when the image is shown. */

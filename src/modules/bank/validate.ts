@@ -1,12 +1,11 @@
 import * as v from 'valibot';
+import { repeated } from '../lists';
 import { imagesOf } from './question';
 import { bankShape } from './shapes';
 import { EXAM_NUMBERS, LABELS, PAPER_LENGTH } from './types';
 import type { BankQuestion, QuestionBank } from './types';
 
-export type BankCheck = { ok: true; bank: QuestionBank } | { ok: false; faults: string[] };
-
-const repeated = <T>(values: T[]) => values.filter((value, at) => values.indexOf(value) !== at);
+type BankCheck = { ok: true; bank: QuestionBank } | { ok: false; faults: string[] };
 
 function examFaults(questions: BankQuestion[]): string[] {
   return EXAM_NUMBERS.flatMap(examNo => {

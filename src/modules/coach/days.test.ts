@@ -1,4 +1,4 @@
-import { scriptedLearner, syllabus } from '../../../scripts/simulate/rig';
+import { scriptedLearner, syllabus } from '../../../test/standIns/learners';
 import { stageOf, todaysGoal } from '.';
 
 // Jest cannot change the process's time zone, and `dayOf` is the coach's only view of it.

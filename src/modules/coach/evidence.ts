@@ -43,11 +43,8 @@ const WARM = { right: 0.2, wrong: 0.3 };
 /** How much of the earlier evidence outlasts one cold answer. */
 const CARRIED = 0.7;
 
-/** Other wrong choices round the same stem and key do not make a new question. */
-function tagOf(question: Question) {
-  const choices = question.choices.filter(({ label }) => label === question.correct);
-  return `${fingerprint({ ...question, choices })} `.slice(-TAG_LENGTH);
-}
+/** It ends in a space, so that no search of `asked` matches across two tags. */
+const tagOf = (question: Question) => `${fingerprint(question)} `.slice(-TAG_LENGTH);
 
 function tallyAfter(before: Evidence, isCorrect: boolean, isCold: boolean) {
   const result = isCorrect ? 'right' : 'wrong';

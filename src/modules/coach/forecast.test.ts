@@ -1,4 +1,4 @@
-import { freshQuestion, on, scriptedLearner, syllabus } from '../../../scripts/simulate/rig';
+import { freshQuestion, on, scriptedLearner, syllabus } from '../../../test/standIns/learners';
 import { createRandom } from '../random';
 import { biggestGains, forecast, masteryByTopic } from '.';
 

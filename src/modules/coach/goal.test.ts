@@ -1,4 +1,4 @@
-import { on, scriptedLearner, syllabus } from '../../../scripts/simulate/rig';
+import { on, scriptedLearner, syllabus } from '../../../test/standIns/learners';
 import { dayOf } from '../clock';
 import { sumOf } from '../lists';
 import { createRandom } from '../random';

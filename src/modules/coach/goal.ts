@@ -1,3 +1,4 @@
+import { clamp } from '../text';
 import { dayNumber, dayNumberOf } from './days';
 import { memoriesOf } from './learner';
 import type { Learner } from './learner';
@@ -25,8 +26,7 @@ const ANSWERS_TO_MEET = RUN_LENGTH / NEW_PER_RUN;
 /** New skills are spread over this share of the days left. The rest is for review. */
 const MEETING_SHARE = 0.6;
 
-const within = ({ least, most }: typeof NEW_A_DAY, value: number) =>
-  Math.min(most, Math.max(least, value));
+const within = ({ least, most }: typeof NEW_A_DAY, value: number) => clamp(value, least, most);
 
 interface Pace {
   outlook: Goal['outlook'];

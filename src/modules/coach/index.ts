@@ -1,5 +1,5 @@
 export * from './forecast';
-export { todaysGoal } from './goal';
+export { RUN_LENGTH, todaysGoal } from './goal';
 export type { Learner } from './learner';
 export * from './mastery';
 export * from './memory';

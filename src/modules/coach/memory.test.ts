@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import * as v from 'valibot';
-import { freshQuestion, on, scriptedLearner, syllabus } from '../../../scripts/simulate/rig';
+import { freshQuestion, on, scriptedLearner, syllabus } from '../../../test/standIns/learners';
 import { doubt, observe, planRun, skillMemoryShape, stageOf, todaysGoal } from '.';
 
 const [sum] = syllabus;

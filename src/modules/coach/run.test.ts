@@ -1,4 +1,4 @@
-import { on, scriptedLearner, syllabus } from '../../../scripts/simulate/rig';
+import { on, scriptedLearner, syllabus } from '../../../test/standIns/learners';
 import { TOPICS } from '../bank';
 import { createRandom } from '../random';
 import { planRun } from '.';

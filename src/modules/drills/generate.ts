@@ -1,6 +1,7 @@
 import { fingerprint, generatedId, LABELS } from '../bank';
 import type { Question } from '../bank';
 import type { Course, Skill } from '../course';
+import { rankedBy } from '../lists';
 import { perObject } from '../memo';
 import type { Plan } from '../plan';
 import type { Random } from '../random';
@@ -31,10 +32,7 @@ function inTurn(makers: Maker[], { members = [], beside = [] }: Wishes, random: 
     members.includes(member)
       ? members.indexOf(member) - members.length
       : (beside.filter(question => question.member === member).length + random.fraction()) / weight;
-  return makers
-    .map(maker => ({ maker, turn: turn(maker) }))
-    .sort((a, b) => a.turn - b.turn)
-    .map(({ maker }) => maker);
+  return rankedBy(makers, maker => -turn(maker));
 }
 
 export function createGenerator(course: Pick<Course, 'lessons' | 'items' | 'plans'>) {

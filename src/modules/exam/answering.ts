@@ -1,7 +1,7 @@
 import type { Question } from '../bank';
 import { doubt } from '../coach';
 import { withAnswers } from '../records';
-import type { Action } from '../records';
+import type { Action, Progress } from '../records';
 import { grade } from './grading';
 import type { Reply } from './grading';
 import { finished, isUnfinished, nextIndex } from './runs';
@@ -24,15 +24,22 @@ export const answerQuestion =
     return { ...graded, sessions: [session] };
   };
 
+/** The coach can take back only a skill's latest answer, and only a right one. */
+export function canMarkUnsure({ runs, skills }: Progress, sessionId: string, question: Question) {
+  const answer = runs[sessionId]?.answers[question.id];
+  const latest = skills[question.skill ?? '']?.memory.answeredAt;
+  return !!answer?.isCorrect && !answer.isUnsure && latest === Date.parse(answer.answeredAt);
+}
+
 /** 自信なし: only the coach hears of it. The score and the review set stay as they are. */
 export const markUnsure =
   (sessionId: string, question: Question): Action =>
-  ({ runs, skills }, { now }) => {
-    const answer = runs[sessionId]?.answers[question.id];
-    const status = skills[question.skill ?? ''];
-    if (!answer?.isCorrect || answer.isUnsure) return undefined;
+  (progress, { now }) => {
+    const answer = progress.runs[sessionId]?.answers[question.id];
+    const status = progress.skills[question.skill ?? ''];
+    if (!answer || !status || !canMarkUnsure(progress, sessionId, question)) return undefined;
     return {
       answers: [{ ...answer, isUnsure: true }],
-      skills: status && [{ ...status, memory: doubt(status.memory, question, now) }],
+      skills: [{ ...status, memory: doubt(status.memory, question, now) }],
     };
   };

@@ -2,8 +2,8 @@ import { bank, createRig } from '../../../test/records/rig';
 import { plainBank, withDropped } from '../../../test/standIns/banks';
 import { indexBank } from '../bank';
 import { forecast } from '../coach';
-import { toggleBookmark } from '../records';
-import { bankAccuracy, learnerOf } from '../stats';
+import { learnerOf, toggleBookmark } from '../records';
+import { bankAccuracy } from '../stats';
 import * as exam from '.';
 
 const paper = bank.paper(1);
@@ -89,6 +89,18 @@ test('自信なし reaches the coach, and neither the score nor the review set',
     before.runs[id].session,
   ]);
   expect(rig.records.perform(exam.markUnsure(id, question))).toBeUndefined();
+});
+
+test('自信なし is refused once the skill has been answered again', async () => {
+  const [earlier, later] = paper.map(question => ({ ...question, skill: 'ac-power' }));
+  const id = rig.startExam();
+  rig.answer(id, earlier);
+  await rig.clock.pass(5000);
+  rig.answer(id, later);
+  expect(rig.records.perform(exam.markUnsure(id, earlier))).toBeUndefined();
+  expect(rig.records.perform(exam.markUnsure(id, later)).answers).toMatchObject([
+    { isUnsure: true },
+  ]);
 });
 
 test('keys read off a blank paper give the forecast no evidence', () => {

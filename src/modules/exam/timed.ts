@@ -1,6 +1,7 @@
 import type { Label, Question } from '../bank';
 import { withAnswers } from '../records';
 import type { Action, AnswerSheet } from '../records';
+import { clamp } from '../text';
 import { grade } from './grading';
 import { finished, isUnfinished } from './runs';
 
@@ -18,7 +19,7 @@ function edited(sheet: AnswerSheet, { remainingMs, mark, toggleFlag }: SheetEdit
   return {
     marks,
     flagged,
-    remainingMs: Math.max(0, Math.min(sheet.remainingMs, Math.round(remainingMs))),
+    remainingMs: clamp(Math.round(remainingMs), 0, sheet.remainingMs),
   };
 }
 

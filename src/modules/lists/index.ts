@@ -1,5 +1,9 @@
 export const unique = <T>(values: readonly T[]) => [...new Set(values)];
 
+/** Each value that has come before. */
+export const repeated = <T>(values: readonly T[]) =>
+  values.filter((value, at) => values.indexOf(value) < at);
+
 export const sum = (values: readonly number[]) => values.reduce((total, one) => total + one, 0);
 
 export const sumOf = <T>(values: readonly T[], amount: (value: T) => number) =>

@@ -1,4 +1,5 @@
 import { unsafeUniformIntDistribution, xoroshiro128plus } from 'pure-rand';
+import { rankedBy } from '../lists';
 
 /** Chance is always handed in, so a seed repeats any generated question. */
 export interface Random {
@@ -20,11 +21,7 @@ export function createRandom(seed: number): Random {
   generator.unsafeJump?.();
   const int = (least: number, most: number) => unsafeUniformIntDistribution(least, most, generator);
   const fraction = () => int(0, RESOLUTION - 1) / RESOLUTION;
-  const shuffle = <T>(values: readonly T[]) =>
-    values
-      .map(value => ({ value, place: fraction() }))
-      .sort((a, b) => a.place - b.place)
-      .map(({ value }) => value);
+  const shuffle = <T>(values: readonly T[]) => rankedBy(values, () => -fraction());
   return {
     int,
     fraction,

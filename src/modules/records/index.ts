@@ -1,4 +1,5 @@
 export * from './actions';
+export * from './learner';
 export * from './progress';
 export * from './repository';
 export * from './store';

@@ -7,7 +7,7 @@ import { StorageFault } from './repository';
 import type { RecordRepository } from './repository';
 import type { Action, Progress, StoredQuestion } from './types';
 
-export interface RecordState {
+interface RecordState {
   progress: Progress;
   isOpen: boolean;
   fault?: StorageFault;

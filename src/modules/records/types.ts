@@ -16,7 +16,7 @@ export const RUN_MODES = [
   /** 実力テスト: a timed sitting on a generated paper. */
   'trial',
 ] as const;
-export type RunMode = (typeof RUN_MODES)[number];
+type RunMode = (typeof RUN_MODES)[number];
 
 export const SESSION_STATUSES = ['in_progress', 'finished', 'abandoned'] as const;
 

@@ -1,3 +1,2 @@
 export * from './accuracy';
-export * from './learner';
 export * from './plot';

@@ -7,8 +7,8 @@ import type { Generator } from '../drills';
 import type { RunKind } from '../exam';
 import type { Plan } from '../plan';
 import type { Random } from '../random';
+import { learnerOf } from '../records';
 import type { Progress } from '../records';
-import { learnerOf } from '../stats';
 import { LEVELS, trainerQuestions } from '../trainer';
 import { studyRun } from './studyRun';
 import { trialPaper } from './trialPaper';
@@ -24,7 +24,7 @@ export interface Occasion {
 
 type Makings = Occasion & { skills: readonly Skill[]; generator: Generator; plans: Plan[] };
 
-const DRILL_LENGTH = 10;
+export const DRILL_LENGTH = 10;
 /** A 複線図 takes minutes, so the trainer's run is one question of each kind. */
 const TRAINER_LENGTH = 5;
 const FOCUSES: readonly Focus[] = ['today', 'weakest', 'noCalculation', ...TOPICS];

@@ -1,4 +1,4 @@
-import { syllabus } from '../../../scripts/simulate/rig';
+import { syllabus } from '../../../test/standIns/learners';
 import { standInCourse } from '../../../scripts/simulate/standIns';
 import { isBankQuestion } from '../bank';
 import { createRandom } from '../random';

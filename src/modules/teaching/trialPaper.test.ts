@@ -1,4 +1,4 @@
-import { syllabus } from '../../../scripts/simulate/rig';
+import { syllabus } from '../../../test/standIns/learners';
 import { topicOfSlot } from '../course';
 import { createRandom } from '../random';
 import { trialPaper } from './trialPaper';

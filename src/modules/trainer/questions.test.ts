@@ -39,5 +39,5 @@ test.each([
   { ask: 'sleeves', box: 'Z', circuit: sketch('src-A A-o', 'o:outlet') },
   { ask: 'sleeves', box: 'A', circuit: sketch('src-A A-l', 'l:load:ア') },
 ])('there are no steps for unsound wiring %#', wiring => {
-  expect(wiringSteps(wiring)).toBeUndefined();
+  expect(() => wiringSteps(wiring)).toThrow();
 });

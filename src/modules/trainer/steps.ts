@@ -29,11 +29,5 @@ function stepsOf(problem: Problem): WiringStep[] {
   return [...drawing, counting];
 }
 
-/** Builds a question's 複線図 a step at a time. Undefined unless `wiring` is a sound problem. */
-export function wiringSteps(wiring: unknown): WiringStep[] | undefined {
-  try {
-    return stepsOf(v.parse(problemSchema, wiring));
-  } catch {
-    return undefined;
-  }
-}
+/** Builds a question's 複線図 a step at a time. It throws unless `wiring` is a sound problem. */
+export const wiringSteps = (wiring: unknown) => stepsOf(v.parse(problemSchema, wiring));

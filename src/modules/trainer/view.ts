@@ -17,7 +17,7 @@ export interface ExerciseView {
   finished: boolean;
   terminals: Spot[];
   /** `position` is 入, 切 or the terminals that the switch bridges. */
-  switches: (Spot & { flipped: boolean; position: string })[];
+  switches: (Spot & { position: string })[];
   /** The names of the loads and pilot lamps that are on. None until the drawing is finished. */
   lit: string[];
 }
@@ -57,7 +57,7 @@ export function exerciseView({ circuit, joins, stepsDone, flipped }: Exercise): 
           name: nameOnBoard(layout, device),
           x: device.centre[0],
           y: device.centre[1],
-          flipped: isOver,
+
           position: positionName(device.member.type, isOver),
         };
       }),

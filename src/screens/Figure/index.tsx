@@ -1,8 +1,9 @@
 import { Artwork, useImageSize } from '../../components/atoms';
-import { wholeSheet, Zoomable } from '../../components/organisms';
+import { Zoomable } from '../../components/organisms';
 import { Frame } from '../../components/templates';
 import { useWording } from '../../config';
 import { useGo } from '../../hooks';
+import { wholeOf } from '../../modules/bank';
 import type { ScreenProps } from '../../navigation/routes';
 
 /** Android draws an SVG into a bitmap of its layout size, which must stay about a screen's worth. */
@@ -20,7 +21,7 @@ export function Figure({ route }: ScreenProps<'Figure'>) {
         content={content}
         alt={alt}
         closest={content.width / MOST_ZOOM}
-        start={wholeSheet(content)}
+        start={wholeOf(content)}
       >
         {() => <Artwork image={image} />}
       </Zoomable>

@@ -1,8 +1,9 @@
 import { ActionButton } from '../../components/atoms';
-import { PlanArt, wholeSheet, Zoomable } from '../../components/organisms';
+import { PlanArt, Zoomable } from '../../components/organisms';
 import { Frame } from '../../components/templates';
 import { useWording } from '../../config';
 import { useGo, usePlanSheet } from '../../hooks';
+import { wholeOf } from '../../modules/bank';
 import type { ScreenProps } from '../../navigation/routes';
 
 /** At full zoom a tile has about one pixel for each of a phone's. */
@@ -41,7 +42,7 @@ export function Plan({ route: { params: view } }: ScreenProps<'Plan'>) {
             { label: viewer.board, region: sheet.board, testID: 'plan-board' },
           ]}
         >
-          {seen => <PlanArt sheet={sheet} view={view} frame={wholeSheet(sheet)} seen={seen} />}
+          {seen => <PlanArt sheet={sheet} view={view} frame={wholeOf(sheet)} seen={seen} />}
         </Zoomable>
       )}
     </Frame>

@@ -11,7 +11,10 @@ export function WiringSteps({ route }: ScreenProps<'WiringSteps'>) {
   const go = useGo();
   const teaching = useTeaching();
   const wiring = useStoredQuestion(route.params.questionId)?.question.wiring;
-  const steps = useMemo(() => teaching?.trainer.wiringSteps(wiring) ?? [], [teaching, wiring]);
+  const steps = useMemo(
+    () => (teaching && wiring ? teaching.trainer.wiringSteps(wiring) : []),
+    [teaching, wiring],
+  );
   const [at, setAt] = useState(0);
   const step = steps[at];
   const isLast = at >= steps.length - 1;

@@ -1,11 +1,5 @@
-import {
-  covers,
-  grown,
-  holds,
-  marksOf,
-  obstaclesOf,
-  sheetOf,
-} from '../../../../src/modules/drawing/plan';
+import { wholeOf } from '../../../../src/modules/bank';
+import { covers, grown, holds, marksOf, obstaclesOf } from '../../../../src/modules/drawing/plan';
 import type { Mark } from '../../../../src/modules/drawing/plan';
 import { deviceOf, devicesAt, placeOf } from '../../../../src/modules/plan';
 import type { Plan } from '../../../../src/modules/plan';
@@ -62,10 +56,10 @@ export function layoutFaults(plan: Plan): string[] {
     ...clashes,
     ...adrift.map(({ owner }) => `${owner} is wall-mounted, but no wall is there`),
     ...marks
-      .filter(({ box }) => !holds(sheetOf(plan), box))
+      .filter(({ box }) => !holds(wholeOf(plan), box))
       .map(mark => `${nameOf(mark)} is off the sheet`),
     ...broken(
-      !holds(sheetOf(plan), plan.board) && 'a board diagram is too near the edge of the sheet',
+      !holds(wholeOf(plan), plan.board) && 'a board diagram is too near the edge of the sheet',
     ),
   ];
 }

@@ -1,4 +1,5 @@
 import type { Family } from '../../../../src/modules/drawing/symbols';
+import { repeated } from '../../../../src/modules/lists';
 import {
   branchesOf,
   deviceOf,
@@ -10,8 +11,6 @@ import {
 } from '../../../../src/modules/plan';
 import type { Device, Plan } from '../../../../src/modules/plan';
 import { broken } from '../rules';
-
-const repeated = <T>(values: T[]) => values.filter((value, at) => values.indexOf(value) < at);
 
 function feedFaults(plan: Plan, device: Device): string[] {
   const { id } = device;

@@ -1,4 +1,5 @@
 import type { Region } from '../../bank';
+import { clamp } from '../../text';
 import { along } from '../geometry';
 import type { Point } from '../svg';
 import type { Side } from '../symbols';
@@ -66,7 +67,7 @@ export const crosses = (a: Segment, b: Segment) => divides(a, b) && divides(b, a
 export function nearestOn([from, to]: Segment, [x, y]: Point): Point {
   const [dx, dy] = [to[0] - from[0], to[1] - from[1]];
   const share = ((x - from[0]) * dx + (y - from[1]) * dy) / (dx * dx + dy * dy || 1);
-  return along(from, to, Math.max(0, Math.min(1, share)));
+  return along(from, to, clamp(share, 0, 1));
 }
 
 export const encloses = (edges: readonly Segment[], [x, y]: Point) =>

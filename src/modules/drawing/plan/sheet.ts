@@ -1,4 +1,4 @@
-import type { Region } from '../../bank';
+import { wholeOf } from '../../bank';
 import { perPart, perPlan } from '../../plan';
 import type { Plan } from '../../plan';
 import { lineArt } from '../svg';
@@ -13,8 +13,6 @@ import { runMarks } from './runs';
 
 /** A symbol's white ground hides the wires that run to its centre. */
 const LAYERS = { detail: 0, wall: 0, wire: 1, symbol: 2, text: 3 };
-
-export const sheetOf = ({ width, height }: Plan): Region => ({ x: 0, y: 0, width, height });
 
 /** Everything on the sheet that has a place so far. */
 export const marksOf = perPlan((plan): readonly Mark[] => {
@@ -33,7 +31,7 @@ export const marksOf = perPlan((plan): readonly Mark[] => {
 
 export const sceneOf = perPart((plan, target) => {
   const marks = marksOf(plan);
-  return { sheet: sheetOf(plan), marks, own: marksOfTarget(plan, marks, target) };
+  return { sheet: wholeOf(plan), marks, own: marksOfTarget(plan, marks, target) };
 });
 
 export function drawPlan(plan: Plan): Svg {

@@ -1,13 +1,15 @@
 import type { PlanView, Region } from '../../bank';
+import { wholeOf } from '../../bank';
 import { perKey } from '../../memo';
 import { calloutOf, devicesOn, partId, perPart, runsOn, supplyAt } from '../../plan';
 import type { Blank, Callout, Plan } from '../../plan';
+import { clamp } from '../../text';
 import { group, INK, svgDocument } from '../svg';
 import { aimCallout } from './aim';
 import { supplyLabelOf } from './board';
 import { calloutMarks } from './callout';
 import { around, centreOf, grown, unionOf } from './regions';
-import { marksOf, sceneOf, sheetOf } from './sheet';
+import { marksOf, sceneOf } from './sheet';
 
 /** At 326 points wide, suffixes come out at 11 points in a near crop and 8 in the widest. */
 const NEAR = { width: 304, height: 228 };
@@ -29,7 +31,7 @@ function cropRound(plan: Plan, boxes: Region[]): Region {
   const width = side(plan.width, NEAR.width, wanted.width, wanted.height / TALLEST);
   const height = side(plan.height, NEAR.height, wanted.height);
   const { x, y } = around(centreOf(wanted), width, height);
-  const within = (start: number, most: number) => Math.round(Math.max(0, Math.min(start, most)));
+  const within = (start: number, most: number) => Math.round(clamp(start, 0, most));
   return { x: within(x, plan.width - width), y: within(y, plan.height - height), width, height };
 }
 
@@ -75,7 +77,7 @@ function viewAndClarity(plan: Plan, request: ViewRequest): { view: PlanView; cle
   const target = request.target ?? printed?.target;
   if (!target) {
     if (scope !== 'sheet') throw new Error(`Plan ${plan.id} prints no callout ${number}`);
-    return { view: { sheet: plan.id, focus: sheetOf(plan) }, clear: true };
+    return { view: { sheet: plan.id, focus: wholeOf(plan) }, clear: true };
   }
 
   const scene = sceneOf(plan, target);
@@ -86,7 +88,7 @@ function viewAndClarity(plan: Plan, request: ViewRequest): { view: PlanView; cle
   const essentials = [...marks.map(mark => mark.box), ...intakeBoxes(plan, target)];
   const cropWith = (boxes: Region[]) => cropRound(plan, [...essentials, ...boxes]);
   const crops = {
-    sheet: () => sheetOf(plan),
+    sheet: () => wholeOf(plan),
     circuit: () => cropWith(circuitBoxes(plan, target)),
     // Of a long run, only the label and the stretch that is pointed at.
     near() {

@@ -1,4 +1,5 @@
 import type { Region } from '../../bank';
+import { clamp } from '../../text';
 import { SUPPLY, terminalId } from '../../wiring';
 import type { Member, Net, Run, Terminal, Wiring } from '../../wiring';
 import type { Point } from '../svg';
@@ -153,7 +154,7 @@ export function layOut(wiring: Wiring, { roomy = false } = {}): Layout {
     const at: Point = [frame.trackX(track), frame.rowsTop + y];
     const bend = ([x, from]: Point = at): Point => [
       x,
-      at[1] + Math.max(-FAN_IN, Math.min(FAN_IN, from - at[1])),
+      at[1] + clamp(from - at[1], -FAN_IN, FAN_IN),
     ];
     layout.junctions.push({ id, place: stop.id, isBox: stop.isBox, net, at });
     for (const arm of arms) {

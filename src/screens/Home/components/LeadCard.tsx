@@ -16,7 +16,6 @@ export function LeadCard() {
   const resume = useResume(TODAY);
   const start = useMadeRun(TODAY, !resume);
   const { target, remaining, due, unmet, daysLeft, outlook } = todaysGoal(learner);
-  const needsDate = daysLeft === undefined || outlook === 'datePassed';
 
   const startLabel = learner.answeredToday ? coach.goOn : coach.start;
 
@@ -36,7 +35,7 @@ export function LeadCard() {
           <View style={[styles.chip, outlook === 'datePassed' && styles.overdue]}>
             <Glyph name="calendar" size={16} />
             <Words kind="caption" bold style={layout.shrink}>
-              {needsDate ? coach.setDate : coach.daysLeft(daysLeft)}
+              {daysLeft === undefined ? coach.setDate : coach.daysLeft(daysLeft)}
             </Words>
           </View>
         </Tappable>
@@ -46,7 +45,7 @@ export function LeadCard() {
       </Words>
       <View style={layout.row}>
         <View style={layout.fill}>
-          <Meter share={1 - remaining / (target || 1)} />
+          <Meter share={1 - remaining / target} />
         </View>
         <Words testID="todays-count" kind="caption" bold>
           {coach.count(learner.answeredToday, target)}

@@ -1,4 +1,5 @@
-import { roomsOf, sheetOf } from '../../../drawing/plan';
+import { wholeOf } from '../../../bank';
+import { roomsOf } from '../../../drawing/plan';
 import { around, centreOf, grown, holds } from '../../../drawing/plan/regions';
 import { unique } from '../../../lists';
 import { inventoryOf, perPlan, PICTURED_OUTLETS, picturesOf, withAkin } from '../../../plan';
@@ -69,7 +70,7 @@ const askableRooms = perPlan(plan =>
     const hasTwin = roomsOf(plan).some(
       other => other !== room && placeName(other) === placeName(room),
     );
-    if (!room.isNamed || hasTwin || width > CROP.widest || !holds(sheetOf(plan), focus)) return [];
+    if (!room.isNamed || hasTwin || width > CROP.widest || !holds(wholeOf(plan), focus)) return [];
     const near = plan.devices.filter(({ at }) => holds(reach, around(at, 0)));
     const possible = withAkin(near.flatMap(({ id }) => picturesOf(plan, id)));
     return {

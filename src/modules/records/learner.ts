@@ -1,7 +1,7 @@
 import { dayOf } from '../clock';
 import type { Learner } from '../coach';
 import type { Skill } from '../course';
-import type { Progress } from '../records';
+import type { Progress } from './types';
 
 /** The candidate as the coach sees them. */
 export const learnerOf = (progress: Progress, skills: readonly Skill[], now: Date): Learner => ({

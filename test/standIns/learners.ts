@@ -4,10 +4,10 @@ import type { Day } from '../../src/modules/clock';
 import { observe, planRun } from '../../src/modules/coach';
 import type { Learner, Observation } from '../../src/modules/coach';
 import type { Skill } from '../../src/modules/course';
-import { loadSyllabus } from '../content/load/syllabus';
-import { standInQuestion, standInSkill } from './standIns';
+import { loadSyllabus } from '../../scripts/content/load/syllabus';
+import { standInQuestion, standInSkill } from '../../scripts/simulate/standIns';
 
-/** For tests: the real skills and marks, with stand-in members. */
+/** The real skills and marks, with stand-in members. */
 export const syllabus = loadSyllabus().map(standInSkill);
 
 /** A local time, on a day counted from 1 January 2027. */
