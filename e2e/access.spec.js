@@ -1,4 +1,5 @@
 import AxeBuilder from '@axe-core/playwright';
+import { damage, makeNewer } from './support/databaseFile';
 import { expect, test } from './support/fixtures';
 import { layoutFaults } from './support/layoutFaults';
 import { tour } from './support/tour';
@@ -71,6 +72,19 @@ for (const [device, { insets = {}, textScale = 1, axe, ...options }] of Object.e
       await app.open('bank=faulty');
       await app.find('integrity-error').waitFor();
       await look('integrity error');
+
+      await app.open('history=3000');
+      await app.tap('tab-stats');
+      await app.find('all-results').first().tap();
+      await look('past results');
+      for (const [fault, cause] of Object.entries({ newer: makeNewer, damaged: damage })) {
+        await cause(page);
+        await app.open();
+        await app.find(`storage-${fault}`).waitFor();
+        await look(`${fault} database`);
+      }
+      await app.tap('start-afresh');
+      await look('starting afresh');
     });
   });
 }

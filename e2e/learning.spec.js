@@ -21,11 +21,11 @@ test('a drill resumes as it was shown, ends on its mistakes, and leaves the exam
   await app.tap('start-drill', 'bookmark');
   await guess(4);
   await expect(app.find('progress')).toHaveText('5 / 10');
-  const shown = await app.find('stage').textContent();
+  const shown = await app.find('stage').innerText();
   await page.reload();
   await openNote();
   await app.tap('resume');
-  await expect(app.find('stage')).toHaveText(shown);
+  await expect(app.find('stage')).toHaveText(shown, { useInnerText: true });
   await guess(6);
   await expect(app.find('summary')).toHaveText(`${10 - mistakes} of 10 correct`);
   await expect(app.find(/^question-row-g/)).toHaveCount(mistakes);
@@ -45,9 +45,9 @@ test('a note and a similar question open over an exam without disturbing it', as
   await app.startExam();
   await app.tap(choiceOf(paper(1)[0], true), 'unsure');
   await app.readOn('open-note', 'start-drill', 'choice-0', 'quit', 'back');
-  // A browser lays the sheet out afresh on the way back, and it may settle at either height.
-  await app.page.waitForTimeout(1500);
-  await app.readOn('try-similar');
+  await expect(app.find('sheet-handle')).toHaveAttribute('aria-expanded', 'true');
+  await expect(app.find('explanation').getByText('Your answer')).toBeInViewport();
+  await app.tap('try-similar');
   await expect(app.find('progress')).toHaveText('1 / 1');
   await app.tap('choice-0', 'next');
   await expect(app.find('progress')).toHaveText('1 / 50');

@@ -66,6 +66,30 @@ test.describe('in an exam', () => {
     await expect(app.find('stem')).toBeInViewport();
   });
 
+  test('the next question waits unseen and out of the keyboard’s reach, and its sheet starts afresh', async ({
+    app,
+    page,
+  }) => {
+    const waiting = page.getByText('Exam 1 · Q2');
+    await expect(waiting).toBeAttached();
+    await expect(waiting).toBeHidden();
+    await expect(page.getByTestId('choice-0')).toHaveCount(1);
+    for (let stop = 0; stop < 12; stop++) {
+      await page.keyboard.press('Tab');
+      await expect(page.locator('[aria-hidden=true] :focus')).toHaveCount(0);
+    }
+
+    await app.tap('choice-0');
+    await app.readOn();
+    await app.find('open-note').scrollIntoViewIfNeeded();
+    await app.tap('next');
+    await expect(waiting).toBeVisible();
+    await expect(page.getByTestId('explanation')).toHaveCount(0);
+    await app.tap('choice-0');
+    await expect(app.find('sheet-handle')).toHaveAttribute('aria-expanded', 'false');
+    await expect(app.find('explanation').getByText('Your answer')).toBeInViewport();
+  });
+
   test('1 to 4 answer and Enter goes on', async ({ app, page }) => {
     await app.tap('bookmark');
     for (const key of ['Enter', '3', '1']) await page.keyboard.press(key);
@@ -164,6 +188,28 @@ test('the plan zooms by pinch, double tap and button, and a chosen zoom holds fo
 
   await app.tap('zoom-fit', 'zoom-in', 'zoom-in', 'back', 'next', 'figure');
   await expect.poll(width).toBe(998);
+});
+
+test('grading lifts the choices above the sheet, but never the first out of view', async ({
+  app,
+}) => {
+  const topOf = async id => (await app.find(id).boundingBox()).y;
+  await app.open();
+  await app.tap('exam-card-1', 'start-new');
+  for (const question of questions) {
+    await app.tap('choice-0');
+    if (question.number % 8 === 2) {
+      await expect(app.find('sheet-handle')).toBeEnabled();
+      await expect
+        .poll(async () => {
+          const { y, height } = await app.find('choice-3').boundingBox();
+          const margin = (await topOf('choice-0')) - (await topOf('stage'));
+          return margin > 10 && (y + height < (await topOf('sheet-handle')) || margin < 14);
+        }, question.id)
+        .toBe(true);
+    }
+    await app.tap('next');
+  }
 });
 
 test('picture choices sit two by two, and enlarge without answering', async ({ app }) => {

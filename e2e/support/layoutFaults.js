@@ -6,7 +6,8 @@ export function layoutFaults({ top = 0, bottom = 0, left = 0, right = 0 }) {
   // A sheet that only peeks is judged by its handle, and its contents once it is raised.
   const isPeeking = document.querySelector('[data-testid=sheet-handle][aria-expanded=false]');
   const setAside = `[aria-hidden=true]:has(main), svg${isPeeking ? ', [data-testid=explanation]' : ''}`;
-  const isShown = element => element.checkVisibility() && !element.closest(setAside);
+  const isShown = element =>
+    element.checkVisibility({ visibilityProperty: true }) && !element.closest(setAside);
   const nameOf = element =>
     element.dataset.testid ?? element.ariaLabel ?? element.textContent.slice(0, 30);
 

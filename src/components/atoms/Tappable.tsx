@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { Pressable, StyleSheet } from 'react-native';
 import type { PressableProps, StyleProp, ViewStyle } from 'react-native';
 import { TOUCH_TARGET } from '../../theme';
+import { useIsOffstage } from './Layer';
 
 export interface TappableProps extends Omit<PressableProps, 'style' | 'children' | 'onPress'> {
   onPress(): void;
@@ -10,10 +11,14 @@ export interface TappableProps extends Omit<PressableProps, 'style' | 'children'
 }
 
 /** Every control: large enough for a thumb, with a role, and seen to be pressed. */
-export function Tappable({ style, onPress, role = 'button', ...rest }: TappableProps) {
+export function Tappable({ style, onPress, role = 'button', testID, ...rest }: TappableProps) {
+  const isOffstage = useIsOffstage();
   return (
     <Pressable
       role={role}
+      testID={isOffstage ? undefined : testID}
+      // Left to follow `disabled`, it would force a layout whenever a tap locks its own button.
+      tabIndex={isOffstage ? -1 : 0}
       onPress={() => onPress()}
       {...rest}
       style={({ pressed }) => [styles.target, style, pressed && styles.pressed]}

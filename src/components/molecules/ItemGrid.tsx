@@ -1,24 +1,22 @@
-import { useDeferredValue } from 'react';
 import { View } from 'react-native';
 import type { Item } from '../../modules/course';
 import { radius, space, themedStyles } from '../../theme';
-import { Artwork, Prose, Tappable } from '../atoms';
+import { Artwork, Prose, Tappable, useIsPainted } from '../atoms';
 
 interface Props {
   items: readonly Item[];
   onOpen(id: string): void;
 }
 
-const FIRST_ITEMS = 4;
+const ITEMS_IN_VIEW = 4;
 
 /** Pictures or symbols with their names, two across. */
 export function ItemGrid({ items, onOpen }: Props) {
   const styles = useStyles();
-  // Those below the fold wait until the screen has been painted.
-  const drawn = useDeferredValue(Infinity, FIRST_ITEMS);
+  const drawn = useIsPainted() ? items : items.slice(0, ITEMS_IN_VIEW);
   return (
     <View style={styles.grid}>
-      {items.slice(0, drawn).map(({ id, name }) => (
+      {drawn.map(({ id, name }) => (
         <Tappable key={id} testID={`item-${id}`} onPress={() => onOpen(id)} style={styles.cell}>
           <View style={styles.picture}>
             <Artwork image={id} />

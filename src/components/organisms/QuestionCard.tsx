@@ -5,7 +5,7 @@ import type { PlanSheet, PlanView, Question } from '../../modules/bank';
 import type { Figure } from '../../modules/course';
 import { stressPolarity } from '../../modules/text';
 import { layout, space } from '../../theme';
-import { Artwork, Card, Prose, Tappable } from '../atoms';
+import { Artwork, Card, Prose, Tappable, useIsOffstage } from '../atoms';
 import { FigureFrame, FigureHint, FramedFigure } from '../molecules';
 import { PlanArt } from './PlanArt';
 
@@ -16,6 +16,12 @@ interface Props {
   onEnlarge(figure: Figure): void;
   onOpenPlan(view: PlanView, part?: 'notes' | 'board'): void;
 }
+
+const Stem = ({ text }: { text: string }) => (
+  <View testID={useIsOffstage() ? undefined : 'stem'}>
+    <Prose text={stressPolarity(text)} kind="stem" />
+  </View>
+);
 
 /** The stem, with its figure or its part of the wiring plan. */
 export const QuestionCard = memo(({ question, sheet, onEnlarge, onOpenPlan }: Props) => {
@@ -29,7 +35,7 @@ export const QuestionCard = memo(({ question, sheet, onEnlarge, onOpenPlan }: Pr
 
   return (
     <Card>
-      <Prose testID="stem" text={stressPolarity(stem)} kind="stem" />
+      <Stem text={stem} />
       {!plan && image !== undefined && (
         <FramedFigure testID="figure" figure={{ image, alt }} onEnlarge={onEnlarge} />
       )}

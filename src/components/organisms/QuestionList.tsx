@@ -1,6 +1,6 @@
-import { useDeferredValue, useState } from 'react';
+import { useState } from 'react';
 import type { Question } from '../../modules/bank';
-import { Card } from '../atoms';
+import { Card, useIsPainted } from '../atoms';
 import { ListRow, QuestionRow } from '../molecules';
 
 interface Props {
@@ -11,13 +11,12 @@ interface Props {
   isFolded?: boolean;
 }
 
-const FIRST_ROWS = 4;
+const ROWS_IN_VIEW = 2;
 
 /** A run's worth of questions in one card, or nothing when there are none. */
 export function QuestionList({ title, questions, onOpen, isFolded }: Props) {
   const [isOpen, setIsOpen] = useState(!isFolded);
-  // The rows below the fold wait until the screen has been painted.
-  const drawn = useDeferredValue(questions.length, FIRST_ROWS);
+  const drawn = useIsPainted() ? questions : questions.slice(0, ROWS_IN_VIEW);
   if (!questions.length) return null;
   if (!isOpen) {
     return (
@@ -28,7 +27,7 @@ export function QuestionList({ title, questions, onOpen, isFolded }: Props) {
   }
   return (
     <Card title={title} flush>
-      {questions.slice(0, drawn).map(question => (
+      {drawn.map(question => (
         <QuestionRow key={question.id} question={question} onOpen={onOpen} />
       ))}
     </Card>

@@ -1,4 +1,5 @@
 export * from './Choices';
+export * from './Deck';
 export * from './Dialog';
 export * from './Explanation';
 export * from './ExplanationSheet';

@@ -31,7 +31,7 @@ export function ListPage<Row>({
         keyExtractor={keyOf}
         initialNumToRender={7}
         maxToRenderPerBatch={4}
-        windowSize={9}
+        windowSize={5}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
         automaticallyAdjustKeyboardInsets

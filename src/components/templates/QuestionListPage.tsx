@@ -1,6 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
+import { useWindowDimensions, View } from 'react-native';
 import { useWording } from '../../config';
 import type { Question } from '../../modules/bank';
+import { layout } from '../../theme';
 import { ActionButton } from '../atoms';
 import type { ActionProps } from '../atoms';
 import { PillSwitch, QuestionRow } from '../molecules';
@@ -21,11 +23,20 @@ interface Props<Counts = { bank: number; drill: number }> {
   onEndReached(): void;
 }
 
+/** On a phone on its side, a footer above the tab bar would leave no room for the list. */
+const LEAST_HEIGHT_FOR_FOOTER = 480;
+
 /** The Review and Bookmarks tabs. */
 export function QuestionListPage(props: Props) {
   const { title, questions, counts, section, filters, start, resume, onOpen } = props;
   const { common, lists } = useWording();
-  const canStart = !!questions?.length;
+  const isShort = useWindowDimensions().height < LEAST_HEIGHT_FOR_FOOTER;
+  const actions = !!questions?.length && (
+    <>
+      {resume && <ActionButton {...resume} look="soft" grow />}
+      <ActionButton {...start} grow />
+    </>
+  );
   const sections = counts.drill > 0 && (
     <PillSwitch
       name={lists.section}
@@ -56,14 +67,8 @@ export function QuestionListPage(props: Props) {
       )}
       whenEmpty={questions && props.whenEmpty}
       onEndReached={props.onEndReached}
-      footer={
-        canStart && (
-          <>
-            {resume && <ActionButton {...resume} look="soft" grow />}
-            <ActionButton {...start} grow />
-          </>
-        )
-      }
+      action={isShort && <View style={[layout.wrap, layout.shrink]}>{actions}</View>}
+      footer={!isShort && actions}
     >
       {(sections || filters) && (
         <>

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { ActionButton, Card, Words } from '../../components/atoms';
+import { ActionButton, AfterPaint, Card, Words } from '../../components/atoms';
 import { FactRow, MeterRow } from '../../components/molecules';
 import { Dialog, SittingList } from '../../components/organisms';
 import { ScrollPage } from '../../components/templates';
@@ -87,12 +87,14 @@ export function ExamStart({ route }: ScreenProps<'ExamStart'>) {
           />
         </Card>
       )}
-      <SittingList
-        title={result.past}
-        sittings={sittings}
-        onOpen={go.toResult}
-        onOpenAll={() => go.push('PastResults', { papers: [examNo] })}
-      />
+      <AfterPaint>
+        <SittingList
+          title={result.past}
+          sittings={sittings}
+          onOpen={go.toResult}
+          onOpenAll={() => go.push('PastResults', { papers: [examNo] })}
+        />
+      </AfterPaint>
       {asking && (
         <Dialog
           icon="repeat"

@@ -1,4 +1,4 @@
-import { ActionButton, Card, Chip, Panel, Words } from '../../components/atoms';
+import { ActionButton, AfterPaint, Card, Chip, Panel, Words } from '../../components/atoms';
 import { FactRow, MeterRow } from '../../components/molecules';
 import { QuestionList, ScoreCard } from '../../components/organisms';
 import { ScrollPage, WaitingPage } from '../../components/templates';
@@ -97,16 +97,18 @@ export function Result({ route }: ScreenProps<'Result'>) {
         ))}
       </Card>
       <QuestionList title={result.wrong(wrong.length)} questions={wrong} onOpen={onOpen} />
-      <QuestionList title={result.blank(blank.length)} questions={blank} onOpen={onOpen} />
-      {/* A timed sitting showed no explanations, so its right answers are worth opening too. */}
-      {sheet && (
-        <QuestionList
-          title={result.right(correct.length)}
-          questions={correct}
-          onOpen={onOpen}
-          isFolded
-        />
-      )}
+      <AfterPaint>
+        <QuestionList title={result.blank(blank.length)} questions={blank} onOpen={onOpen} />
+        {/* A timed sitting showed no explanations, so its right answers are worth opening too. */}
+        {sheet && (
+          <QuestionList
+            title={result.right(correct.length)}
+            questions={correct}
+            onOpen={onOpen}
+            isFolded
+          />
+        )}
+      </AfterPaint>
     </ScrollPage>
   );
 }

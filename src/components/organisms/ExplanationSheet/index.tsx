@@ -1,20 +1,25 @@
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
-import type { BottomSheetBackgroundProps } from '@gorhom/bottom-sheet';
-import { useEffect, useMemo, useState } from 'react';
+import type {
+  BottomSheetBackgroundProps,
+  BottomSheetScrollViewMethods,
+} from '@gorhom/bottom-sheet';
+import { useEffect, useMemo, useRef } from 'react';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+
 import { layout, radius, shadow, themedStyles } from '../../../theme';
 import { SheetRest, SheetHandle } from './SheetHandle';
+import { useSheet } from './useSheet';
 
 interface Props {
   peek: number;
   full: number;
   /** On a busy Android phone the sheet can fail to appear at all. */
   onStuck(): void;
+  /** With none, the sheet is closed. */
   children: ReactNode;
 }
 
-const STUCK_AFTER_MS = 1200;
 const SLIDE = { duration: 200 };
 
 function Background({ style }: BottomSheetBackgroundProps) {
@@ -24,38 +29,44 @@ function Background({ style }: BottomSheetBackgroundProps) {
 /** Opens to its peek, with no scrim, so that the graded choices can still be read. */
 export function ExplanationSheet({ peek, full, onStuck, children }: Props) {
   const styles = useStyles();
+  const isOpen = !!children;
+  const { sheet, restingAt, mountedAt, onChange, onLayout } = useSheet(isOpen, onStuck);
   const snapPoints = useMemo(() => [peek, full], [peek, full]);
-  const [restingAt, setRestingAt] = useState(-1);
-
-  useEffect(() => {
-    if (restingAt >= 0) return undefined;
-    const timer = setTimeout(onStuck, STUCK_AFTER_MS);
-    return () => clearTimeout(timer);
-  }, [restingAt, onStuck]);
+  const scroll = useRef<BottomSheetScrollViewMethods>(null);
+  useEffect(() => scroll.current?.scrollTo({ y: 0, animated: false }), [isOpen]);
 
   return (
     <SheetRest value={restingAt}>
-      <BottomSheet
-        snapPoints={snapPoints}
-        enableDynamicSizing={false}
-        enableOverDrag={false}
-        animationConfigs={SLIDE}
-        onChange={setRestingAt}
-        handleComponent={SheetHandle}
-        backgroundComponent={Background}
-        accessible={false}
-        accessibilityRole={null}
-        accessibilityLabel={null}
-      >
-        <BottomSheetScrollView>
-          <View style={[layout.page, styles.content]}>{children}</View>
-        </BottomSheetScrollView>
-      </BottomSheet>
+      <View style={styles.place} onLayout={onLayout}>
+        {mountedAt !== undefined && (
+          <BottomSheet
+            ref={sheet}
+            snapPoints={snapPoints}
+            enableDynamicSizing={false}
+            enableOverDrag={false}
+            // Any other value pads the content with a spring, which lays it out again on every frame.
+            overDragResistanceFactor={0}
+            animationConfigs={SLIDE}
+            index={mountedAt}
+            onChange={onChange}
+            handleComponent={SheetHandle}
+            backgroundComponent={Background}
+            accessible={false}
+            accessibilityRole={null}
+            accessibilityLabel={null}
+          >
+            <BottomSheetScrollView ref={scroll}>
+              {isOpen && <View style={[layout.page, styles.content]}>{children}</View>}
+            </BottomSheetScrollView>
+          </BottomSheet>
+        )}
+      </View>
     </SheetRest>
   );
 }
 
 const useStyles = themedStyles(({ surface }) => ({
+  place: { flex: 1, pointerEvents: 'box-none' },
   background: {
     backgroundColor: surface.card,
     borderTopLeftRadius: radius.sheet,

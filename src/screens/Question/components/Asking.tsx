@@ -1,11 +1,10 @@
 import { ActionButton, GlyphButton, Meter } from '../../../components/atoms';
-import { Announcement, QuestionChips, Verdict } from '../../../components/molecules';
-import { Choices, QuestionCard } from '../../../components/organisms';
+import { Announcement, Verdict } from '../../../components/molecules';
 import { Frame } from '../../../components/templates';
 import { useWording } from '../../../config';
-import { useBookmark, useGo, usePlanSheet } from '../../../hooks';
+import { useBookmark } from '../../../hooks';
 import type { OpenRun } from '../../../hooks';
-import { imagesOf, isDrawing, LABELS } from '../../../modules/bank';
+import { LABELS } from '../../../modules/bank';
 import { layout } from '../../../theme';
 import { useTurns } from '../hooks/useTurns';
 import { Feedback } from './Feedback';
@@ -16,11 +15,9 @@ export function Asking(open: OpenRun) {
   const { session } = open.run;
   const total = open.questions.length;
   const wording = useWording().question;
-  const go = useGo();
   const { index, question, answer, isLast, choose, next, quit, newSkill, closeNote } =
     useTurns(open);
   const bookmark = useBookmark(question.id);
-  const sheet = usePlanSheet(question.plan?.sheet);
   const keyLabel =
     LABELS[question.choices.findIndex(({ label }) => label === question.correct)] ?? '';
   const lastLabel = session.mode === 'single' ? wording.done : wording.finish;
@@ -54,28 +51,12 @@ export function Asking(open: OpenRun) {
       }
     >
       <Stage
+        questions={open.questions}
         turn={index}
-        upcoming={open.questions
-          .slice(index + 1, index + 2)
-          .flatMap(imagesOf)
-          .filter(image => !isDrawing(image))}
+        chosen={answer?.chosen}
+        onChoose={choose}
         explanation={answer && <Feedback question={question} answer={answer} />}
-      >
-        <QuestionChips question={question} />
-        <QuestionCard
-          question={question}
-          sheet={sheet}
-          onEnlarge={go.toFigure}
-          onOpenPlan={go.toPlan}
-        />
-        <Choices
-          question={question}
-          chosen={answer?.chosen}
-          stage={answer ? 'graded' : 'open'}
-          onChoose={choose}
-          onEnlarge={go.toFigure}
-        />
-      </Stage>
+      />
     </Frame>
   );
 }

@@ -6,7 +6,13 @@ import { Choices, Explanation, QuestionCard } from '../../../components/organism
 import { ScrollPage } from '../../../components/templates';
 import { useWording } from '../../../config';
 import { useServices } from '../../../context';
-import { useBookmark, useExplanationLinks, useGo, usePlanSheet, useUnsure } from '../../../hooks';
+import {
+  useBookmark,
+  useExplanationLinks,
+  useGo,
+  useQuestionCard,
+  useUnsure,
+} from '../../../hooks';
 import type { Label } from '../../../modules/bank';
 import { answerQuestion, startRun, TRY_AGAIN } from '../../../modules/exam';
 import type { RunRequest } from '../../../modules/exam';
@@ -24,7 +30,7 @@ export function Detail({ question, lastChosen, from }: Props) {
   const go = useGo();
   const links = useExplanationLinks();
   const bookmark = useBookmark(question.id);
-  const sheet = usePlanSheet(question.plan?.sheet);
+  const card = useQuestionCard(question);
   const [answeredIn, setAnsweredIn] = useState<string>();
   const unsure = useUnsure(question, answeredIn ?? from?.session.id);
   const hasAnswered = useRef(false);
@@ -70,12 +76,7 @@ export function Detail({ question, lastChosen, from }: Props) {
       }
     >
       <QuestionChips question={question} />
-      <QuestionCard
-        question={question}
-        sheet={sheet}
-        onEnlarge={go.toFigure}
-        onOpenPlan={go.toPlan}
-      />
+      <QuestionCard {...card} />
       <Announcement text={answeredIn && wording.verdict(isCorrect, question.correct)}>
         <View testID="last-answer" style={layout.wrap}>
           <Chip label={lastChosen ? wording.lastAnswer(lastChosen) : wording.unanswered} />

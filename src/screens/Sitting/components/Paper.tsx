@@ -1,17 +1,19 @@
 import { useState } from 'react';
 import { View } from 'react-native';
-import { ActionButton, GlyphButton, Meter, TapShield } from '../../../components/atoms';
-import { Choices, Dialog, QuestionCard } from '../../../components/organisms';
-import { ScrollPage } from '../../../components/templates';
+import useLatestCallback from 'use-latest-callback';
+import { ActionButton, GlyphButton, Meter, Scroller, TapShield } from '../../../components/atoms';
+import { Deck, Dialog } from '../../../components/organisms';
+import { Frame } from '../../../components/templates';
 import { useWording } from '../../../config';
-import { useBookmark, useGo, useKeys, usePlanSheet } from '../../../hooks';
+import { useGo, useKeys } from '../../../hooks';
 import { LABELS } from '../../../modules/bank';
 import type { Label } from '../../../modules/bank';
+import { questionAt } from '../../../modules/exam';
 import { layout } from '../../../theme';
 import { useAnswerSheet } from '../hooks/useAnswerSheet';
 import type { OpenSitting } from '../hooks/useAnswerSheet';
-import { FlagSwitch } from './FlagSwitch';
 import { Overview } from './Overview';
+import { PaperPage } from './PaperPage';
 import { TimeLeft } from './TimeLeft';
 
 export function Paper(open: OpenSitting) {
@@ -21,11 +23,12 @@ export function Paper(open: OpenSitting) {
   const { index, question, remainingMs, edit, moveTo, finish } = useAnswerSheet(open);
   const [isOverview, setIsOverview] = useState(false);
   const [isHandingIn, setIsHandingIn] = useState(false);
-  const plan = usePlanSheet(question.plan?.sheet);
-  const bookmark = useBookmark(question.id);
   const blanks = questions.filter(({ id }) => !sheet.marks[id]).length;
 
-  const mark = (label?: Label) => label && edit({ mark: { questionId: question.id, label } });
+  const mark = useLatestCallback(
+    (label?: Label) => label && edit({ mark: { questionId: question.id, label } }),
+  );
+  const flag = useLatestCallback(() => edit({ toggleFlag: question.id }));
   const next = () => (index + 1 < questions.length ? moveTo(index + 1) : setIsOverview(true));
   function show(at: number) {
     moveTo(at);
@@ -40,6 +43,19 @@ export function Paper(open: OpenSitting) {
     back: isOverview ? () => show(index) : quit,
     ...(!isOverview && !isHandingIn && { enter: next, choice: at => mark(LABELS[at]) }),
   });
+
+  function renderPage(at: number) {
+    const shown = questionAt(questions, at);
+    return (
+      <PaperPage
+        question={shown}
+        mark={sheet.marks[shown.id]}
+        isFlagged={sheet.flagged.includes(shown.id)}
+        onMark={mark}
+        onFlag={flag}
+      />
+    );
+  }
 
   const handIn = { testID: 'hand-in', label: sitting.handIn, onPress: () => setIsHandingIn(true) };
   const paging = (
@@ -59,24 +75,16 @@ export function Paper(open: OpenSitting) {
           disabled={index === 0}
           onPress={() => moveTo(index - 1)}
         />
-        <ActionButton
-          testID="next"
-          label={wording.next}
-
-          look="lime"
-          pill
-          onPress={next}
-        />
+        <ActionButton testID="next" label={wording.next} look="lime" pill onPress={next} />
         <TapShield key={index} />
       </View>
     </>
   );
 
   return (
-    <ScrollPage
+    <Frame
       title={isOverview ? sitting.overview : `${index + 1} / ${questions.length}`}
       titleID="progress"
-      pageKey={isOverview ? 'overview' : question.id}
       leading={<TimeLeft remainingMs={remainingMs} />}
       action={!isOverview && <ActionButton {...handIn} look="quiet" />}
       underBar={<Meter share={1 - blanks / questions.length} height={4} />}
@@ -98,36 +106,17 @@ export function Paper(open: OpenSitting) {
       }
     >
       {isOverview ? (
-        <Overview
-          questions={questions}
-          sheet={sheet}
-          blanks={blanks}
-          current={index}
-          onOpen={show}
-        />
+        <Scroller>
+          <Overview
+            questions={questions}
+            sheet={sheet}
+            blanks={blanks}
+            current={index}
+            onOpen={show}
+          />
+        </Scroller>
       ) : (
-        <>
-          <View style={layout.between}>
-            <FlagSwitch
-              isOn={sheet.flagged.includes(question.id)}
-              onPress={() => edit({ toggleFlag: question.id })}
-            />
-            <GlyphButton {...bookmark} />
-          </View>
-          <QuestionCard
-            question={question}
-            sheet={plan}
-            onEnlarge={go.toFigure}
-            onOpenPlan={go.toPlan}
-          />
-          <Choices
-            question={question}
-            chosen={sheet.marks[question.id]}
-            stage="draft"
-            onChoose={mark}
-            onEnlarge={go.toFigure}
-          />
-        </>
+        <Deck at={index} count={questions.length} renderPage={renderPage} />
       )}
       <TapShield key={`${isOverview} ${isHandingIn}`} />
       {isHandingIn && (
@@ -140,6 +129,6 @@ export function Paper(open: OpenSitting) {
           onConfirm={finish}
         />
       )}
-    </ScrollPage>
+    </Frame>
   );
 }

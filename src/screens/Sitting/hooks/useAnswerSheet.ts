@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { CommonActions, useNavigation } from '@react-navigation/native';
 import { useWording } from '../../../config';
 import { useNotice, useServices } from '../../../context';
 import type { OpenRun } from '../../../hooks';
@@ -22,8 +22,13 @@ export function useAnswerSheet({ run: { session }, questions, sheet }: OpenSitti
   function finish(): boolean {
     if (!records.perform(handIn(sessionId, questions, remainingMs()))) return false;
     // Time can run out while a figure lies open on top of the paper.
-    const tabs = { name: 'Tabs', key: navigation.getState().routes[0]?.key } as const;
-    navigation.reset({ routes: [tabs, { name: 'Result', params: { sessionId } }] });
+    navigation.dispatch(({ routes, ...stack }) =>
+      CommonActions.reset({
+        ...stack,
+        index: 1,
+        routes: [...routes.slice(0, 1), { name: 'Result', params: { sessionId } }],
+      }),
+    );
     return true;
   }
 
