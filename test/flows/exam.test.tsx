@@ -76,7 +76,7 @@ test('two presses in one tick answer once and move on once', async () => {
   expect(shown('progress')).toHaveTextContent('2 / 50');
 });
 
-test('an unsaved answer shows the toast, and outlasts a remount on the one open database', async () => {
+test('an unsaved answer shows the toast, and outlasts a remount, which opens no second database', async () => {
   const app = await openApp({ prepare: examAnswered(0, 0) });
   const sound = app.trouble;
   app.trouble = (statement, run) =>
@@ -87,10 +87,12 @@ test('an unsaved answer shows the toast, and outlasts a remount on the one open 
     expect.stringContaining('could not be saved'),
   );
 
+  const { opens } = app;
   await app.remount({ isKilled: false });
+  expect(app.opens).toBe(opens);
   app.trouble = sound;
   await app.wait(5000);
-  expect([app.count('Answer'), app.opens]).toEqual([1, 1]);
+  expect(app.count('Answer')).toBe(1);
 });
 
 test('Back closes a dialog, quits a run, climbs the stack, and leaves the app only from Home', async () => {

@@ -24,9 +24,9 @@ const isDamaged = (sql: Sql) =>
   );
 
 async function prepare(sql: Sql) {
-  await upgrade(sql);
   // In a browser, a journal that fails to be deleted comes back at the next start and undoes answers.
   await sql.execAsync('PRAGMA journal_mode = TRUNCATE');
+  await upgrade(sql);
 }
 
 /** The one handle on the database, and the one queue that every call waits in. */
