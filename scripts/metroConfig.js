@@ -1,7 +1,7 @@
 const path = require('node:path');
 const { getDefaultConfig } = require('expo/metro-config');
 
-/** Metro's own list, and Expo, which sets up globals when it is imported. */
+/** React is used on every render, and Expo sets up globals when it is imported. */
 const RUN_AT_ONCE = ['react', 'react/jsx-dev-runtime', 'react/jsx-runtime', 'react-native', 'expo'];
 
 /** One configuration for every entry point in the repository. It swaps no module. */

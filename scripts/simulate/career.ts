@@ -13,7 +13,6 @@ import { standInCourse } from './standIns';
 import { drawTraits } from './traits';
 
 const FIRST_DAY = new Date(2027, 0, 4).getTime();
-
 const MINUTE = 1 / 24 / 60;
 /** The two train rides of a day. */
 const MORNING = 8 / 24;

@@ -7,7 +7,6 @@ import { answersNeeded, calibrationOf, readForecasts, seedsFrom, TARGET_SCORE } 
 import type { Readings } from './measure';
 import { METHODS } from './methods';
 import type { Method } from './methods';
-
 import { drawMemoriser } from './traits';
 
 const USAGE = 'Usage: npm run simulate -- [--candidates N] [--seed FIRST]';

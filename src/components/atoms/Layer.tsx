@@ -4,7 +4,7 @@ import { Platform, StyleSheet, View } from 'react-native';
 
 const Offstage = createContext(false);
 
-/** What is offstage takes no focus and answers to no test id. */
+/** What is offstage takes no press or focus, and answers to no test id. */
 export const useIsOffstage = () => useContext(Offstage);
 
 /** Fills its parent. Offstage it stays laid out, so bringing it on costs only a paint. */

@@ -10,17 +10,19 @@ export interface TappableProps extends Omit<PressableProps, 'style' | 'children'
   children?: ReactNode;
 }
 
+const INERT = { onPress: undefined, testID: undefined, tabIndex: -1, accessible: false } as const;
+
 /** Every control: large enough for a thumb, with a role, and seen to be pressed. */
-export function Tappable({ style, onPress, role = 'button', testID, ...rest }: TappableProps) {
+export function Tappable({ style, onPress, role = 'button', ...rest }: TappableProps) {
   const isOffstage = useIsOffstage();
   return (
     <Pressable
       role={role}
-      testID={isOffstage ? undefined : testID}
       // Left to follow `disabled`, it would force a layout whenever a tap locks its own button.
-      tabIndex={isOffstage ? -1 : 0}
+      tabIndex={0}
       onPress={() => onPress()}
       {...rest}
+      {...(isOffstage && INERT)}
       style={({ pressed }) => [styles.target, style, pressed && styles.pressed]}
     />
   );

@@ -2,7 +2,8 @@ export * from './Choices';
 export * from './Deck';
 export * from './Dialog';
 export * from './Explanation';
-export * from './ExplanationSheet';
+// By name, so that its library is not run until a sheet is wanted.
+export { ExplanationSheet } from './ExplanationSheet';
 export * from './MonthGrid';
 export * from './NoteBody';
 export * from './Notice';

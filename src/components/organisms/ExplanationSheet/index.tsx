@@ -1,17 +1,15 @@
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
-import type {
-  BottomSheetBackgroundProps,
-  BottomSheetScrollViewMethods,
-} from '@gorhom/bottom-sheet';
-import { useEffect, useMemo, useRef } from 'react';
+import type { BottomSheetBackgroundProps } from '@gorhom/bottom-sheet';
+import { useMemo } from 'react';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-
 import { layout, radius, shadow, themedStyles } from '../../../theme';
 import { SheetRest, SheetHandle } from './SheetHandle';
 import { useSheet } from './useSheet';
 
 interface Props {
+  /** When it changes, the sheet starts again at its peek. */
+  turn: number;
   peek: number;
   full: number;
   /** On a busy Android phone the sheet can fail to appear at all. */
@@ -27,13 +25,11 @@ function Background({ style }: BottomSheetBackgroundProps) {
 }
 
 /** Opens to its peek, with no scrim, so that the graded choices can still be read. */
-export function ExplanationSheet({ peek, full, onStuck, children }: Props) {
+export function ExplanationSheet({ turn, peek, full, onStuck, children }: Props) {
   const styles = useStyles();
   const isOpen = !!children;
-  const { sheet, restingAt, mountedAt, onChange, onLayout } = useSheet(isOpen, onStuck);
+  const { sheet, restingAt, mountedAt, onChange, onLayout } = useSheet(isOpen, turn, onStuck);
   const snapPoints = useMemo(() => [peek, full], [peek, full]);
-  const scroll = useRef<BottomSheetScrollViewMethods>(null);
-  useEffect(() => scroll.current?.scrollTo({ y: 0, animated: false }), [isOpen]);
 
   return (
     <SheetRest value={restingAt}>
@@ -55,9 +51,11 @@ export function ExplanationSheet({ peek, full, onStuck, children }: Props) {
             accessibilityRole={null}
             accessibilityLabel={null}
           >
-            <BottomSheetScrollView ref={scroll}>
-              {isOpen && <View style={[layout.page, styles.content]}>{children}</View>}
-            </BottomSheetScrollView>
+            {isOpen && (
+              <BottomSheetScrollView key={turn}>
+                <View style={[layout.page, styles.content]}>{children}</View>
+              </BottomSheetScrollView>
+            )}
           </BottomSheet>
         )}
       </View>

@@ -6,10 +6,10 @@ const STUCK_AFTER_MS = 1200;
 const AT_ONCE = { duration: 0 };
 
 /**
- * One sheet serves a whole run, as each is slow to mount and leaves a window listener behind. It
- * is mounted anew only after a browser has hidden the screen, which makes it forget its height.
+ * The sheet is kept between questions, as each is slow to mount and leaves a window listener
+ * behind. It is mounted anew after a browser has hidden the screen, which makes it forget its height.
  */
-export function useSheet(isOpen: boolean, onStuck: () => void) {
+export function useSheet(isOpen: boolean, turn: number, onStuck: () => void) {
   const sheet = useRef<BottomSheet>(null);
   const [restingAt, onChange] = useState(-1);
   const [isHidden, setIsHidden] = useState(false);
@@ -21,7 +21,7 @@ export function useSheet(isOpen: boolean, onStuck: () => void) {
   useEffect(() => {
     if (isOpen) sheet.current?.collapse();
     else sheet.current?.close(AT_ONCE);
-  }, [isOpen]);
+  }, [isOpen, turn]);
 
   useEffect(() => {
     if (!isDue || restingAt >= 0) return undefined;

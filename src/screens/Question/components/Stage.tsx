@@ -1,7 +1,7 @@
 import { useDeferredValue, useState } from 'react';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { Card, Layer, useIsPainted, useMeasuredSize } from '../../../components/atoms';
+import { Card, Layer, useMeasuredSize } from '../../../components/atoms';
 import { Deck, ExplanationSheet } from '../../../components/organisms';
 import { useWording } from '../../../config';
 import type { Label, Question } from '../../../modules/bank';
@@ -36,7 +36,8 @@ export function Stage({ questions, turn, chosen, onChoose, explanation }: Props)
   // A tap paints the verdict or the next question first. The explanation is far more work, so it
   // is put up, and taken down, just afterwards.
   const lagging = useDeferredValue(explanation);
-  const isExplained = useIsPainted(turn) && !!explanation && !!lagging;
+  const laggingTurn = useDeferredValue(turn);
+  const isExplained = !!lagging && laggingTurn === turn;
 
   const inline = isInline && <Card title={title}>{lagging}</Card>;
   const room = isExplained ? { covered: peek, left: height - peek, inline } : undefined;
@@ -54,6 +55,7 @@ export function Stage({ questions, turn, chosen, onChoose, explanation }: Props)
       {!isInline && (
         <Layer isOffstage={!isExplained}>
           <ExplanationSheet
+            turn={laggingTurn}
             peek={peek}
             full={Math.round(height * FULL_SHARE)}
             onStuck={() => setIsSheetStuck(true)}
