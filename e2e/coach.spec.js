@@ -88,7 +88,7 @@ test('a fresh paper has 50 questions with a plan, and its score stands apart', a
     [1, 2, 3].map(number => `Mock exam ${number}Best —0/50`),
   );
   await app.tap('tab-stats');
-  await expect(app.find('score-graph')).toHaveAccessibleName(/Fresh paper/);
+  await expect(app.find('score-graph')).toHaveAccessibleName(/Level check/);
   await expect(page.getByText('Mock exam scores')).toHaveCount(0);
 });
 

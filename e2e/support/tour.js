@@ -63,7 +63,7 @@ export async function tour(app, look) {
 
   await visit('learn', 'back', 'home', 'learn');
   await visit('note', 'filter-installation', 'skill-joint-taping');
-  await visit('fresh paper', 'back', 'open-trial');
+  await visit('level check', 'back', 'open-trial');
   await visit('picture book', 'back', 'open-book');
   await visit('book entry', 'item-pic_capacitor');
   await visit('search, empty', 'back', 'back', 'open-search');

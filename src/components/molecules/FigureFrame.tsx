@@ -63,7 +63,6 @@ export function FramedFigure({ figure, onEnlarge, testID }: Props) {
 const useStyles = themedStyles(({ solid, surface }) => ({
   frame: {
     width: '100%',
-
     alignSelf: 'center',
     gap: space.xs,
     marginBottom: -space.xs,

@@ -8,6 +8,7 @@ export * from './LabelBadge';
 export * from './ListRow';
 export * from './Message';
 export * from './MeterRow';
+export * from './PinnedNote';
 export * from './QuestionChips';
 export * from './QuestionRow';
 export * from './Selector';

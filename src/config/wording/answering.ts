@@ -81,7 +81,7 @@ export const explanation = both(
     note: 'Read the note',
     similar: 'Try a similar one',
     unsure: 'I guessed',
-    unsureNoted: 'Coming back soon',
+    unsureNoted: "We'll ask again",
   },
 );
 
@@ -102,9 +102,9 @@ export const viewer = both(
     zoomIn: 'Zoom in',
     zoomOut: 'Zoom out',
     whole: 'Fit to screen',
-    callout: 'Marker',
+    callout: 'This part',
     board: 'Panel',
-    notes: 'Notes',
+    notes: 'Conditions',
   },
 );
 
@@ -123,7 +123,7 @@ export const sitting = both(
     handInTitle: '答案を提出しますか？',
     handInText: (blank: number): string =>
       blank
-        ? `未解答が${blank}問あります。\n未解答は得点になりません。`
+        ? `未解答が${blank}問あります。\n提出すると、解答は変更できません。`
         : '提出すると採点され、\n解答は変更できません。',
     timeUp: '試験時間が終わったので、答案を提出しました。',
   },
@@ -140,7 +140,7 @@ export const sitting = both(
     handInTitle: 'Hand in your paper?',
     handInText: blank =>
       blank
-        ? `You have left ${counted(blank, 'question')} blank. Blanks score nothing.`
+        ? `You have left ${counted(blank, 'question')} blank. No answer can be changed after handing in.`
         : 'It will be marked, and no answer can then be changed.',
     timeUp: 'Time is up, so your paper has been handed in.',
   },

@@ -4,7 +4,8 @@ export const coach = both(
   {
     today: '今日の学習',
     welcome: '第二種電気工事士の学科試験対策を、よく出る項目から始めましょう。',
-    plan: (due: number, unmet: number) => `復習どき ${due}項目・未学習 ${unmet}項目`,
+    plan: (due: number, unmet: number) =>
+      `${due ? `忘れかけ ${due}項目・` : ''}未学習 ${unmet}項目`,
     done: '今日の目標を達成しました。',
     count: (answered: number, target: number) => `${answered}問 / 目標${target}問`,
     outlooks: {
@@ -27,7 +28,7 @@ export const coach = both(
     examDate: '試験日',
     dateHint: '試験日を決めると、それまでに全項目を学んで復習できるよう、1日の量を調整します。',
     noDate: '未設定',
-    perDay: (count: number) => `1日の目安は${count}問です（復習の量で増減します）。`,
+    perDay: (count: number) => `1日の目標は${count}問です（復習の量で増減します）。`,
     clearDate: '設定しない',
     saveDate: 'この日に決める',
     previousMonth: '前の月',
@@ -35,8 +36,8 @@ export const coach = both(
   },
   {
     today: "Today's study",
-    welcome: 'Start with what the class-two electrician written exam asks most often.',
-    plan: (due, unmet) => `${counted(due, 'skill')} due · ${unmet} still new`,
+    welcome: 'Prepare for the class-two electrician exam, starting with what comes up most.',
+    plan: (due, unmet) => `${due ? `${due} due · ` : ''}${counted(unmet, 'skill')} still new`,
     done: "You have reached today's goal.",
     count: (answered, target) => `${answered} done · goal ${target}`,
     outlooks: {
@@ -54,13 +55,14 @@ export const coach = both(
     weakest: 'Weakest skills',
     weakestHint: 'Where you lose the most marks',
     noCalculation: 'No calculations',
-    noCalculationHint: 'For standing on a train',
+    noCalculationHint: 'No pen or paper needed',
     byTopic: 'By topic',
     examDate: 'Exam date',
     dateHint:
       "With a date, each day's study is sized so that you meet and revisit every skill before it.",
     noDate: 'Not set',
-    perDay: count => `About ${counted(count, 'question')} a day, more when reviews fall due.`,
+    perDay: count =>
+      `Your daily goal is about ${counted(count, 'question')}, depending on reviews due.`,
     clearDate: 'No date',
     saveDate: 'Use this date',
     previousMonth: 'Previous month',
@@ -70,9 +72,9 @@ export const coach = both(
 
 export const forecast = both(
   {
-    title: '本番の予想得点（推定）',
+    title: '本番の予想正解数',
     range: (low: number, high: number) => `${low}〜${high}問`,
-    passMark: (mark: number) => `合格の目安 ${mark}`,
+    passMark: (mark: number) => `合格の目安 ${mark}問`,
     outlooks: {
       above: '合格の目安を上回る見込みです。',
       straddling: '合格の目安の前後です。もうひと押しです。',
@@ -97,7 +99,7 @@ export const forecast = both(
       below: 'You are not yet likely to reach the pass mark.',
     },
     method:
-      'An 80% range, from questions that were new to you. Repeating questions that you remember does not raise it.',
+      'Your score has about an 80% chance of falling in this range. Only first attempts count, so repeating questions does not raise it.',
     notYet: count => `Answer about ${counted(count, 'more new question')} to see an estimate.`,
     gains: 'Most marks to gain',
     gain: marks => `+${marks}`,

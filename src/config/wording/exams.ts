@@ -6,12 +6,14 @@ export const home = both(
     resume: '続きから',
     learn: '学ぶ',
     learnHint: 'ノート・ドリル・複線図・図鑑',
+    andDrills: (count: number) => `ほかドリル${count}問`,
   },
   {
     best: score => `Best ${score}`,
     resume: 'Continue',
     learn: 'Learn',
     learnHint: 'Notes, drills, wiring and pictures',
+    andDrills: count => `+ ${count} from drills`,
   },
 );
 
@@ -27,7 +29,8 @@ export const examStart = both(
       `制限時間は${minutes}分。提出するまで正解は表示されず、解答は何度でも変えられます。中断している間は時計が止まります。`,
     breakdown: '出題の内訳',
     unfinished: (mode: string) => `${mode}で解答中`,
-    startNew: '新しく始める',
+    startNew: '練習モードで始める',
+    startTrial: 'テストを始める',
     resume: '続きから',
     discardTitle: '最初からやり直しますか？',
     discardText: (answered: number) =>
@@ -48,6 +51,7 @@ export const examStart = both(
     breakdown: 'By topic',
     unfinished: mode => `${mode} sitting under way`,
     startNew: 'Start new',
+    startTrial: 'Start the test',
     resume: 'Resume',
     discardTitle: 'Start again from question 1?',
     discardText: answered =>
@@ -59,11 +63,11 @@ export const examStart = both(
 export const result = both(
   {
     title: (paper: string) => `${paper}の結果`,
-    pass: '合格ライン到達',
-    fail: '合格ライン未満',
-    shortBy: (count: number) => `あと${count}問`,
+    pass: '合格の目安に到達',
+    fail: '合格の目安に未到達',
+    shortBy: (count: number) => `目安まであと${count}問`,
     reference: (mark: number, percent: number) =>
-      `合格ラインの${mark}問（${percent}%）はこのアプリの目安で、正式な合否ではありません。`,
+      `このアプリの合格の目安は${mark}問（${percent}%）です。正式な合否判定ではありません。`,
     timeTaken: '所要時間',
     duration: (minutes: number, seconds: number) => `${minutes}分${seconds}秒`,
     byTopic: '分野別の得点',
@@ -74,7 +78,7 @@ export const result = both(
     past: 'これまでの結果',
     seeAll: (count: number) => `すべて見る（${count}回）`,
     summary: 'おつかれさまでした',
-    corrected: (count: number, total: number) => `${total}問中${count}問を克服`,
+    corrected: (count: number, total: number) => `復習した${total}問中${count}問正解`,
     correct: (count: number, total: number) => `${total}問中${count}問正解`,
     allRight: '全問正解です。この調子で続けましょう。',
     comesBack: '間違えた問題は「復習」に入っています。',
@@ -84,7 +88,7 @@ export const result = both(
     title: paper => `${paper} result`,
     pass: 'Pass',
     fail: 'Fail',
-    shortBy: count => `${count} short`,
+    shortBy: count => `${count} short of a pass`,
     reference: (mark, percent) =>
       `${mark} correct (${percent}%) is this app's reference pass mark, not an official result.`,
     timeTaken: 'Time taken',

@@ -5,7 +5,7 @@ export const learn = both(
     trainer: '複線図トレーナー',
     trainerHint: '1手順ずつ、自分で描いて覚える',
     book: '図鑑',
-    bookHint: '材料・器具・工具と図記号',
+    bookHint: '器具・材料・工具と図記号',
     trialHint: '毎回新しい50問を、本番と同じ形式で',
     notes: 'ノートとドリル',
     often: 'よく出る',
@@ -32,7 +32,7 @@ export const learn = both(
 export const note = both(
   {
     title: 'ノート',
-    firstTime: 'はじめての項目',
+    firstTime: '初めての項目',
     why: 'なぜそうなる？',
     example: '例',
     trap: 'ひっかけに注意',
@@ -59,7 +59,7 @@ export const book = both(
     family: '分類',
     use: '用途・意味',
     clue: '見分け方',
-    lookAlikes: 'まちがえやすいもの',
+    lookAlikes: '間違えやすいもの',
     objects: 'この図記号が表すもの',
     symbols: '配線図での図記号',
   },
@@ -91,7 +91,7 @@ export const search = both(
     field: 'Search notes, pictures and questions you have met',
     example: 'Try せっち, メガー or VVF',
     clear: 'Clear',
-    hint: 'Readings in kana and trade names work too.',
+    hint: 'You can also search by kana reading or on-site nickname.',
     found: count => counted(count, 'result'),
     nothing: query => `Nothing matches "${query}".`,
     nothingHint:

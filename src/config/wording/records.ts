@@ -25,8 +25,8 @@ export const stats = both(
     tally: (correct, answered) => `${correct} of ${answered} correct on mock exam questions`,
     met: 'Answered at least once',
     trend: 'Mock exam scores',
-    trialTrend: 'Fresh paper scores',
-    trialResults: 'Fresh paper results',
+    trialTrend: 'Level check scores',
+    trialResults: 'Level check results',
     noTrend: 'Finish a mock exam to start this graph.',
     passLine: percent => `The dashed line is the reference pass mark, ${percent}%`,
     byTopic: 'Accuracy by topic',
@@ -55,8 +55,8 @@ export const settings = both(
     licencesHint: 'オープンソースソフトウェアとフォント',
     reset: '学習記録をすべてリセット',
     resetTitle: '学習記録をリセットしますか？',
-    resetText:
-      '解答履歴、模擬試験の結果、復習リスト、ドリルの記録、ブックマークを削除し、試験日などの設定を初期状態に戻します。',
+    resetText: (keepsBookmarks: boolean) =>
+      `解答履歴、試験の結果、復習リスト、ドリルの記録${keepsBookmarks ? '' : '、ブックマーク'}を削除し、試験日などの設定を初期状態に戻します。`,
     keepBookmarks: 'ブックマークは残す',
     resetNext: '次へ',
     confirmTitle: '本当に削除しますか？',
@@ -78,15 +78,15 @@ export const settings = both(
     dataVersion: 'Question data',
     lawDate: 'Law as of',
     privacy:
-      'Your progress lives on this phone only. It is never sent or backed up, so a new phone or a reinstall starts empty.',
+      'Your progress lives on this device only. It is never sent or backed up, so a new device or a reinstall starts empty.',
     unofficial:
-      'This app is unofficial. Its questions are original and written by an AI model, and no licensed electrician has reviewed them. Do not rely on them for real wiring.',
+      'This app is unofficial. Its questions and explanations are original and written by AI, and no licensed electrician has reviewed them. Do not rely on them for real wiring.',
     licences: 'Licences',
     licencesHint: 'Open-source software and fonts',
     reset: 'Reset all progress',
     resetTitle: 'Reset all progress?',
-    resetText:
-      'This deletes your answers, exam results, review list, drill records and bookmarks, and returns the exam date and other settings to their defaults.',
+    resetText: keepsBookmarks =>
+      `This deletes your answers, ${keepsBookmarks ? '' : 'bookmarks, '}exam results, review list and drill records, and returns the exam date and other settings to their defaults.`,
     keepBookmarks: 'Keep bookmarks',
     resetNext: 'Continue',
     confirmTitle: 'Are you sure?',

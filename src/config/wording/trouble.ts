@@ -2,7 +2,8 @@ import { both } from './both';
 
 export const trouble = both(
   {
-    notSaved: '学習記録を保存できませんでした。自動でやり直すので、そのまま続けられます。',
+    notSaved:
+      '学習記録を保存できませんでした。自動で保存し直すので、アプリを閉じずに続けてください。',
     bank: {
       title: '問題データに異常があります',
       hint: '誤った採点を防ぐため、出題を止めています。アプリを最新版に更新してください。学習記録はそのまま残っています。',
@@ -10,7 +11,7 @@ export const trouble = both(
     storage: {
       damaged: {
         title: '学習記録のデータが壊れています',
-        hint: 'データには手を加えていません。再試行しても開けない場合は、記録を消して最初から始められます。',
+        hint: '記録はまだ削除していません。再試行しても開けない場合は、記録を消して最初から始められます。',
       },
       newer: {
         title: '新しいバージョンの学習記録です',
@@ -26,7 +27,7 @@ export const trouble = both(
       },
     },
     retry: '再試行',
-    startAfresh: '最初から始める',
+    startAfresh: '記録を削除してやり直す',
     afreshTitle: '壊れた記録を削除しますか？',
     afreshText: '解答履歴、ブックマーク、設定がすべて消え、元には戻せません。',
     afreshConfirm: '削除して始める',
@@ -36,7 +37,7 @@ export const trouble = both(
     },
   },
   {
-    notSaved: 'Your progress could not be saved. You can carry on: the app will retry.',
+    notSaved: 'Your progress could not be saved. Carry on with the app open, and it will retry.',
     bank: {
       title: 'The question data failed its integrity check',
       hint: 'Nothing will be graded with faulty data. Please update the app. Your records are untouched.',
@@ -60,7 +61,7 @@ export const trouble = both(
       },
     },
     retry: 'Retry',
-    startAfresh: 'Start afresh',
+    startAfresh: 'Delete and start afresh',
     afreshTitle: 'Delete the damaged records?',
     afreshText: 'All answers, bookmarks and settings will go. This cannot be undone.',
     afreshConfirm: 'Delete and start',

@@ -59,7 +59,6 @@ export function createSearch<Hit>(documents: readonly Document<Hit>[], glossary:
 
   const index = documents.map(({ hit, title, keywords, body }) => {
     const [heading = '', names = '', text = ''] = [title, keywords.join('\n'), body].map(spell);
-
     const fields = [`${heading}\n${alsoCalled(heading)}`, names, alsoCalled(text), text];
     return { hit, fields: fields.map(everyForm) };
   });

@@ -1,4 +1,4 @@
-import { first, leastBy } from '../lists';
+import { first, leastBy, unique } from '../lists';
 import { conductorTotal, isSwitch, membersOf, netName, poweredDevices } from '../wiring';
 import type { Circuit, Role, Terminal, Wiring } from '../wiring';
 import { boardOf } from './board';
@@ -108,11 +108,14 @@ function lightsOut(wiring: Wiring): number[] {
     .map(({ device }) => device);
 }
 
-/** Moves on if the step's wires are all drawn; if not, names each missing one on its own line. */
+/** Moves on if the step's wires are all drawn; if not, names where each kind is missing. */
 export function checkStep(exercise: Exercise): Outcome {
   const { wiring, stage, next, missing } = progressOf(exercise);
   if (missing.length) {
-    const lines = missing.map(({ name, to }) => `${to.name}へ，${name}がつながっていない。`);
+    const lines = unique(missing.map(({ name }) => name)).map(name => {
+      const places = missing.filter(wire => wire.name === name).map(({ to }) => to.name);
+      return `${name}がつながっていない：${places.join('，')}`;
+    });
     return { ok: false, message: lines.join('\n'), exercise };
   }
   const stepsDone = exercise.stepsDone + 1;
@@ -122,7 +125,7 @@ export function checkStep(exercise: Exercise): Outcome {
   }
   return {
     ok: true,
-    message: '複線図が完成した。スイッチを押して，点滅を確かめる。',
+    message: '複線図が完成した。スイッチを押して，点灯を確かめる。',
     exercise: stage ? { ...exercise, stepsDone, flipped: lightsOut(wiring) } : exercise,
   };
 }

@@ -57,7 +57,6 @@ export function exerciseView({ circuit, joins, stepsDone, flipped }: Exercise): 
           name: nameOnBoard(layout, device),
           x: device.centre[0],
           y: device.centre[1],
-
           position: positionName(device.member.type, isOver),
         };
       }),

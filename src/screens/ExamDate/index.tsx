@@ -92,7 +92,7 @@ export function ExamDate() {
 const useStyles = themedStyles(({ surface, solid }) => ({
   // Seven 44-point days need nearly all of a 320-point phone.
   calendar: { width: '100%', minWidth: 312, alignSelf: 'center', paddingVertical: 8 },
-  day: { borderRadius: radius.button },
+  day: { borderRadius: radius.button, borderWidth: 3, borderColor: surface.card },
   today: { backgroundColor: surface.accent },
   picked: { backgroundColor: solid.primary.fill },
 }));

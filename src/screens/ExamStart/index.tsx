@@ -40,7 +40,7 @@ export function ExamStart({ route }: ScreenProps<'ExamStart'>) {
         <>
           <ActionButton
             testID={examNo ? 'start-new' : 'start-timed'}
-            label={examStart.startNew}
+            label={examNo ? examStart.startNew : examStart.startTrial}
             look={unfinished ? 'outlined' : 'primary'}
             grow
             onPress={() => askToStart(!examNo)}
@@ -70,11 +70,6 @@ export function ExamStart({ route }: ScreenProps<'ExamStart'>) {
           />
         )}
       </Card>
-      <Card title={examStart.breakdown} dense>
-        {byTopic(paper).map(({ topic, questions }) => (
-          <FactRow key={topic} label={topics[topic]} value={common.questions(questions.length)} />
-        ))}
-      </Card>
       {examNo && (
         <Card title={examStart.timed}>
           <Words ink="secondary">{timedHint}</Words>
@@ -87,6 +82,11 @@ export function ExamStart({ route }: ScreenProps<'ExamStart'>) {
           />
         </Card>
       )}
+      <Card title={examStart.breakdown} dense>
+        {byTopic(paper).map(({ topic, questions }) => (
+          <FactRow key={topic} label={topics[topic]} value={common.questions(questions.length)} />
+        ))}
+      </Card>
       <AfterPaint>
         <SittingList
           title={result.past}

@@ -1,6 +1,6 @@
 import { useMemo, useState } from 'react';
-import { ActionButton, Card, Meter, Prose, Words } from '../../components/atoms';
-import { Announcement, FramedFigure } from '../../components/molecules';
+import { ActionButton, Meter, Prose, Words } from '../../components/atoms';
+import { FramedFigure, PinnedNote } from '../../components/molecules';
 import { ScrollPage } from '../../components/templates';
 import { useWording } from '../../config';
 import { useGo, useKeys, useStoredQuestion, useTeaching } from '../../hooks';
@@ -26,6 +26,13 @@ export function WiringSteps({ route }: ScreenProps<'WiringSteps'>) {
       title={trainer.steps}
       onBack={go.back}
       underBar={<Meter share={(at + 1) / (steps.length || 1)} height={4} />}
+      overFooter={
+        step && (
+          <PinnedNote title={step.title} spoken={step.title}>
+            <Prose text={step.text} />
+          </PinnedNote>
+        )
+      }
       footer={
         <>
           <ActionButton
@@ -36,11 +43,11 @@ export function WiringSteps({ route }: ScreenProps<'WiringSteps'>) {
             disabled={at === 0}
             onPress={() => setAt(at - 1)}
           />
-          <Announcement text={step?.title}>
-            <Words testID="step" kind="cell">
-              {step && trainer.step(at + 1, steps.length)}
-            </Words>
-          </Announcement>
+
+          <Words testID="step" kind="cell">
+            {step && trainer.step(at + 1, steps.length)}
+          </Words>
+
           <ActionButton
             testID="next"
             label={isLast ? trainer.close : wording.next}
@@ -51,13 +58,7 @@ export function WiringSteps({ route }: ScreenProps<'WiringSteps'>) {
         </>
       }
     >
-      {step && (
-        <Card title={step.title}>
-          {/* The drawing comes first, so that it holds still while the words change. */}
-          <FramedFigure testID="figure" figure={step.figure} onEnlarge={go.toFigure} />
-          <Prose text={step.text} kind="explanation" />
-        </Card>
-      )}
+      {step && <FramedFigure testID="figure" figure={step.figure} onEnlarge={go.toFigure} />}
     </ScrollPage>
   );
 }

@@ -1,15 +1,14 @@
 import { useMemo } from 'react';
-import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
+import { useWindowDimensions } from 'react-native';
 import {
   ActionButton,
   Card,
   GlyphButton,
   Meter,
-  Panel,
   TapShield,
   Words,
 } from '../../../components/atoms';
-import { Announcement, FramedFigure } from '../../../components/molecules';
+import { FramedFigure, PinnedNote } from '../../../components/molecules';
 import { ScrollPage } from '../../../components/templates';
 import { useWording } from '../../../config';
 import { useGo } from '../../../hooks';
@@ -17,8 +16,6 @@ import { useExercise } from '../hooks/useExercise';
 import type { Task } from '../hooks/useExercise';
 import { Board } from './Board';
 
-/** A long reply scrolls, rather than taking more of the screen than this from the drawing. */
-const REPLY_SHARE = 0.2;
 /** On a shorter screen the board comes first, or it would open out of sight. */
 const ROOM_FOR_BOTH = 740;
 
@@ -27,9 +24,7 @@ export function Desk({ onAnother, ...task }: Task & { onAnother(): void }) {
   const go = useGo();
   const { view, reply, circuit, stepsDone, ...act } = useExercise(task);
   const singleLine = useMemo(() => task.trainer.singleLineFigure(circuit), [task.trainer, circuit]);
-  const { height } = useWindowDimensions();
-  const maxHeight = height * REPLY_SHARE;
-  const isTall = height >= ROOM_FOR_BOTH;
+  const isTall = useWindowDimensions().height >= ROOM_FOR_BOTH;
   const given = (
     <Card title={wording.singleLine} dense>
       <FramedFigure figure={singleLine} onEnlarge={go.toFigure} />
@@ -46,13 +41,9 @@ export function Desk({ onAnother, ...task }: Task & { onAnother(): void }) {
       onBack={go.back}
       underBar={<Meter share={stepsDone / view.steps.length} height={4} />}
       overFooter={
-        <Announcement text={reply.text} style={styles.reply}>
-          <ScrollView tabIndex={0} style={{ maxHeight }}>
-            <Panel tone={reply.tone} title={heading}>
-              <Words testID="reply">{reply.text}</Words>
-            </Panel>
-          </ScrollView>
-        </Announcement>
+        <PinnedNote spoken={reply.text} tone={reply.tone} title={heading}>
+          <Words testID="reply">{reply.text}</Words>
+        </PinnedNote>
       }
       footer={
         step ? (
@@ -107,5 +98,3 @@ export function Desk({ onAnother, ...task }: Task & { onAnother(): void }) {
     </ScrollPage>
   );
 }
-
-const styles = StyleSheet.create({ reply: { width: '100%' } });

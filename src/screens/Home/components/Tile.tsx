@@ -15,8 +15,8 @@ interface Props {
 }
 
 export function Tile({ icon, title, count, drills, countID, onPress }: Props) {
-  const { common } = useWording();
-  const flexBasis = 130 * useTheme().textScale;
+  const { home } = useWording();
+  const flexBasis = 150 * useTheme().textScale;
   return (
     <Card flush style={[styles.tile, { flexBasis }]}>
       <Tappable onPress={onPress} style={styles.body}>
@@ -31,7 +31,7 @@ export function Tile({ icon, title, count, drills, countID, onPress }: Props) {
             {count}
           </Words>
           <Words kind="caption" bold ink="accent" style={layout.fill}>
-            {drills > 0 && `＋${common.drill} ${drills}`}
+            {drills > 0 && home.andDrills(drills)}
           </Words>
           <Glyph name="forward" size={18} ink="muted" />
         </View>

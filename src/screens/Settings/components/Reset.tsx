@@ -30,7 +30,7 @@ export function Reset() {
     step === 'listing'
       ? {
           title: wording.resetTitle,
-          text: wording.resetText,
+          text: wording.resetText(keepBookmarks),
           confirm: wording.resetNext,
           onConfirm: () => setStep('confirming'),
         }
