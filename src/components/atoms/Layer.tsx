@@ -7,7 +7,7 @@ const Offstage = createContext(false);
 /** What is offstage takes no press or focus, and answers to no test id. */
 export const useIsOffstage = () => useContext(Offstage);
 
-/** Fills its parent. Offstage it stays laid out, so bringing it on costs only a paint. */
+/** Fills its parent. Offstage it stays laid out, so bringing it on needs no new layout. */
 export function Layer({ isOffstage, children }: { isOffstage: boolean; children: ReactNode }) {
   return (
     <View

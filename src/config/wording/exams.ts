@@ -6,7 +6,7 @@ export const home = both(
     resume: '続きから',
     learn: '学ぶ',
     learnHint: 'ノート・ドリル・複線図・図鑑',
-    andDrills: (count: number) => `ほかドリル${count}問`,
+    andDrills: (count: number) => `＋ドリル${count}問`,
   },
   {
     best: score => `Best ${score}`,

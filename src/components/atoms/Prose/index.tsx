@@ -11,7 +11,6 @@ interface Props extends Lettering {
   text: string;
   /** Take the rest of a row. */
   fill?: boolean;
-  testID?: string;
 }
 
 /** Screen readers pick their voice by this, whatever the interface's language. */
@@ -29,7 +28,7 @@ const withBold = (text: string) =>
   );
 
 /** Japanese teaching text, with its bold, subscripts, powers, roots and fractions. */
-export const Prose = memo(({ text, fill, testID, ...look }: Props) => {
+export const Prose = memo(({ text, fill, ...look }: Props) => {
   const lettering = useLettering(look);
   const marked = typeset(text);
   const plain = (line: string, extra?: object) => (
@@ -38,10 +37,9 @@ export const Prose = memo(({ text, fill, testID, ...look }: Props) => {
     </Text>
   );
 
-  if (!marked.includes('{'))
-    return plain(marked, { testID, style: [lettering, fill && layout.fill] });
+  if (!marked.includes('{')) return plain(marked, { style: [lettering, fill && layout.fill] });
   return (
-    <View testID={testID} style={fill && layout.fill}>
+    <View style={fill && layout.fill}>
       {marked.split('\n').map((line, row) =>
         line.includes('{') ? (
           <View
