@@ -29,7 +29,7 @@ export function WiringSteps({ route }: ScreenProps<'WiringSteps'>) {
       overFooter={
         step && (
           <PinnedNote title={step.title} spoken={step.title}>
-            <Prose text={step.text} />
+            <Prose text={step.text} kind="explanation" />
           </PinnedNote>
         )
       }
@@ -43,11 +43,9 @@ export function WiringSteps({ route }: ScreenProps<'WiringSteps'>) {
             disabled={at === 0}
             onPress={() => setAt(at - 1)}
           />
-
           <Words testID="step" kind="cell">
             {step && trainer.step(at + 1, steps.length)}
           </Words>
-
           <ActionButton
             testID="next"
             label={isLast ? trainer.close : wording.next}
