@@ -195,7 +195,7 @@ test('grading lifts the choices above the sheet, but never the first out of view
 }) => {
   const topOf = async id => (await app.find(id).boundingBox()).y;
   await app.open();
-  await app.tap('exam-card-1', 'start-new');
+  await app.startExam();
   for (const question of questions) {
     await app.tap('choice-0');
     if (question.number % 8 === 2) {

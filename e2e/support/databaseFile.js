@@ -31,8 +31,6 @@ async function withFile(page, patch) {
   );
 }
 
-const patchDatabase = (page, position, bytes) => withFile(page, { position, bytes });
-
 export const databaseBytes = page => withFile(page);
 
 /** Gives a function that queries a copy of the file, with a SQLite that is not the app's. */
@@ -45,7 +43,7 @@ const USER_VERSION_AT = 60;
 
 /** Gives the file's new bytes. It may stay locked for a moment after the app's page has gone. */
 async function patched(page, position, bytes) {
-  await expect(() => patchDatabase(page, position, bytes)).toPass();
+  await expect(() => withFile(page, { position, bytes })).toPass();
   return databaseBytes(page);
 }
 

@@ -48,6 +48,7 @@ const screenLayout = ({ route, children }: { route: { name: string }; children: 
   </ScreenGuard>
 );
 
+/** With `getComponent`, a screen's modules are not run until it is first opened. */
 export function RootStack() {
   const background = useTheme().colours.surface.page;
   const theme = useMemo(

@@ -45,8 +45,11 @@ export function createSearch<Hit>(documents: readonly Document<Hit>[], glossary:
       tradeNames.flatMap(one => (folded.includes(one.term) ? one.names : [])).join('\n'),
     );
   }
-  const everyForm = (spelt: string) =>
-    ['', spelt, shorten(spelt), spoken(shorten(spelt))].join('\n');
+
+  function everyForm(spelt: string) {
+    const folded = shorten(spelt);
+    return ['', spelt, folded, spoken(folded)].join('\n');
+  }
 
   /** Whether a field holds the word. リレー is told apart by its ー, where りれ would not be. */
   function finder(spelt: string) {

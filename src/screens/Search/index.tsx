@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react';
+import { useDeferredValue, useMemo, useState } from 'react';
 import { useIsPainted, Words } from '../../components/atoms';
 import { Announcement, Message } from '../../components/molecules';
 import { ListPage } from '../../components/templates';
@@ -15,16 +15,12 @@ export function Search() {
   const { bank } = useServices();
   const wording = useWording().search;
   const statuses = useProgress(progress => progress.statuses);
-  const teaching = useTeaching();
   const [typed, setTyped] = useState('');
   const query = typed.trim();
 
   // The index is built after the screen is painted, while the keyboard comes up.
-  const isPainted = useIsPainted();
-  const search = useMemo(
-    () => (isPainted ? teaching?.searchWith(bank.questions) : undefined),
-    [isPainted, teaching, bank],
-  );
+  const teaching = useDeferredValue(useTeaching(), null);
+  const search = useMemo(() => teaching?.searchWith(bank.questions), [teaching, bank]);
   const found = useMemo(
     () => search?.(query).filter(hit => !('question' in hit) || hit.id in statuses),
     [search, query, statuses],
